@@ -1,0 +1,76 @@
+import {
+  Pool,
+  TypeOverrides,
+  types,
+  type PoolClient,
+  type QueryResult,
+  type QueryResultRow,
+} from 'pg';
+
+export type Database = Pool;
+export type Transaction = PoolClient;
+export type Queryable = Pick<Pool, 'query'>;
+
+// Rows come back in the API's own forms: whole numbers, 2027-01-31 and UTC ISO times.
+const parseTimestamp: (text: string) => Date = types.getTypeParser(
+  types.builtins.TIMESTAMPTZ,
+);
+const apiTypes = new TypeOverrides();
+apiTypes.setTypeParser(types.builtins.INT8, Number);
+apiTypes.setTypeParser(types.builtins.DATE, String);
+apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, text =>
+  parseTimestamp(text).toISOString(),
+);
+
+export function openDatabase(connectionString: string): Database {
+  const pool = new Pool({
+    connectionString,
+    types: apiTypes,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A lost connection fails its own query and the pool replaces it.
+  // Left unheard, these events would end the process as well.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+export async function inTransaction<Result>(
+  db: Database,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const connection = await db.connect();
+  try {
+    return await transact(connection, work);
+  } finally {
+    connection.release();
+  }
+}
+
+/** For work that must stay on one connection across several transactions. */
+export async function transact<Result>(
+  connection: PoolClient,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  await connection.query('BEGIN');
+  try {
+    const result = await work(connection);
+    await connection.query('COMMIT');
+    return result;
+  } catch (error) {
+    // A rollback fails only on a dead connection, which the first error explains better.
+    await connection.query('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+/** The row of a query that always returns one. */
+export function onlyRow<Row extends QueryResultRow>({
+  rows,
+}: QueryResult<Row>): Row {
+  const [row] = rows;
+  if (!row) {
+    throw new Error('The query returned no row.');
+  }
+  return row;
+}

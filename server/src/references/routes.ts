@@ -1,0 +1,18 @@
+import {feeReferenceSchema, referenceQuerySchema} from '@al-corriente/contract';
+import type {Api} from '../http/api';
+import type {Services} from '../services';
+import {lookUpReference} from './lookup';
+
+export function addReferenceRoutes(api: Api, services: Services): void {
+  api.get(
+    '/references/:reference',
+    {
+      schema: {
+        summary: 'Read the status of a vehicle or F7 reference',
+        params: referenceQuerySchema,
+        response: {200: feeReferenceSchema},
+      },
+    },
+    request => lookUpReference(services, request.params.reference),
+  );
+}

@@ -1,0 +1,4 @@
+const {require: requireTypeScript} = require('tsx/cjs/api');
+
+module.exports = () =>
+  requireTypeScript('./sampleTemplate', __filename).createSampleTemplate();

@@ -1,0 +1,77 @@
+import type {CardBrand, Payment, VehicleDebt} from '@al-corriente/contract';
+import type {ApprovedPayment, Charge, PayableDebt} from '../types/payments';
+import {formatTotal} from './money';
+
+export const VEHICLE_TAX_CONCEPT = 'Tenencia y refrendo';
+
+export const cardBrandNames: Record<CardBrand, string> = {
+  VISA: 'Visa',
+  MASTERCARD: 'Mastercard',
+};
+
+export function isPayable(debt: VehicleDebt): debt is PayableDebt {
+  return debt.reference !== null;
+}
+
+export function chargeOfDebt({
+  reference,
+  totalCents,
+  plate,
+}: PayableDebt): Charge {
+  return {
+    reference,
+    amountCents: totalCents,
+    concept: VEHICLE_TAX_CONCEPT,
+    plate,
+  };
+}
+
+/** The charge alone, out of anything that holds one. */
+export function chargeOf({
+  reference,
+  amountCents,
+  concept,
+  plate,
+}: Charge): Charge {
+  return {reference, amountCents, concept, plate};
+}
+
+/** A vehicle goes by its plate, and a fee by its concept. */
+export function chargeName(charge: Charge): string {
+  return charge.plate ?? charge.concept;
+}
+
+/** ABC1234 · $2,359.50 MXN */
+export function describeCharge(charge: Charge): string {
+  return `${chargeName(charge)} · ${formatTotal(charge.amountCents)}`;
+}
+
+/** Null unless the payment is approved: only then has it a folio. */
+export function asApproved(payment: Payment): ApprovedPayment | null {
+  const {
+    id,
+    folio,
+    paidAt,
+    cardBrand,
+    cardLast4,
+    authorizationCode,
+    staffName,
+  } = payment;
+  return folio && paidAt
+    ? {
+        ...chargeOf(payment),
+        id,
+        folio,
+        paidAt,
+        cardBrand,
+        cardLast4,
+        authorizationCode,
+        staffName,
+      }
+    : null;
+}
+
+/** The card of this open payment is authorised, so all that is left is to wait. */
+export function isBeingConfirmed(payment: Payment): boolean {
+  return payment.processorOrderId !== null && payment.checkoutUrl === null;
+}

@@ -1,0 +1,35 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import {Linking} from 'react-native';
+import HapticFeedback from 'react-native-haptic-feedback';
+import {getLocales} from 'react-native-localize';
+import {captureRef} from 'react-native-view-shot';
+import type {Device} from '../Device';
+import {camera} from './camera';
+import {CheckoutBrowser} from './CheckoutBrowser';
+import {files} from './files';
+import {toUri} from './fileUris';
+import {photoLibrary} from './photoLibrary';
+import {printer} from './printer';
+import {sharing} from './sharing';
+import {foreground, network} from './signals';
+import {tokenVault} from './tokenVault';
+
+export const nativeDevice: Device = {
+  printer,
+  camera,
+  CheckoutBrowser,
+  photoLibrary,
+  // No width or height: resizing would blur the bars.
+  captureView: async view => toUri(await captureRef(view, {format: 'png'})),
+  files,
+  sharing,
+  storage: createAsyncStorage('al-corriente'),
+  tokenVault,
+  network,
+  foreground,
+  haptics: {tap: () => HapticFeedback.trigger('impactMedium')},
+  clipboard: {copy: text => Clipboard.setString(text)},
+  language: () => getLocales()[0]?.languageCode ?? 'es',
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {HomeLayout} from '../../Components/HomeLayout';
+import {OfflineBanner} from '../../Components/OfflineBanner';
+import {SideBySide} from '../../Components/SideBySide';
+import {Tile} from '../../Components/Tile';
+import {WideTile} from '../../Components/WideTile';
+import {useShift} from '../../context/ShiftContext';
+import {usePaymentRecovery} from '../../hooks/usePaymentRecovery';
+import {useAppDispatch} from '../../redux/hooks';
+import {signOut} from '../../redux/sessionThunks';
+import type {StaffScreenProps} from '../../types/routes';
+import {TodaysPaymentsTile} from './TodaysPaymentsTile';
+import {UploadsTile} from './UploadsTile';
+
+export function InternalHomeScreen({
+  navigation,
+}: StaffScreenProps<'InternalHome'>): ReactNode {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {user, centre} = useShift();
+  usePaymentRecovery();
+
+  return (
+    <HomeLayout
+      tagline={t('staff.internalServices')}
+      title={centre.name}
+      subtitle={t('staff.signedInAs', {name: user.name})}
+      action={{
+        label: t('staff.signOut'),
+        onPress: () => dispatch(signOut('signedOut')),
+      }}>
+      <OfflineBanner message={t('offline.photosWait')} />
+      <WideTile
+        isLarge
+        icon="car"
+        tone="info"
+        title={t('counter.title')}
+        detail={t('counter.detail')}
+        onPress={() => navigation.navigate('CounterLookup')}
+      />
+      <TodaysPaymentsTile
+        onPress={() => navigation.navigate('TodaysPayments')}
+      />
+      <SideBySide>
+        <Tile
+          icon="camera-outline"
+          tone="success"
+          title={t('serialPhoto.title')}
+          detail={t('serialPhoto.detail')}
+          onPress={() => navigation.navigate('SerialPhoto')}
+        />
+        <Tile
+          icon="account-supervisor"
+          tone="warning"
+          title={t('turns.title')}
+          detail={t('turns.detail')}
+          onPress={() => navigation.navigate('Turns')}
+        />
+      </SideBySide>
+      <UploadsTile onPress={() => navigation.navigate('Uploads')} />
+    </HomeLayout>
+  );
+}

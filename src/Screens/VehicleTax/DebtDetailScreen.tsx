@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {chargeOfDebt, isPayable} from '../../lib/payments';
+import {useAppDispatch} from '../../redux/hooks';
+import {keepBankSlip} from '../../redux/slipThunks';
+import type {CitizenScreenProps} from '../../types/routes';
+import {DebtToPay} from './DebtToPay';
+import {NoDebt} from './NoDebt';
+
+export function DebtDetailScreen({
+  navigation,
+  route,
+}: CitizenScreenProps<'DebtDetail'>): ReactNode {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {debt} = route.params;
+
+  if (!isPayable(debt)) {
+    return (
+      <NoDebt
+        title={t('debt.title')}
+        debt={debt}
+        exit={{
+          label: t('common.done'),
+          onPress: () => navigation.popTo('Home'),
+        }}
+      />
+    );
+  }
+  return (
+    <DebtToPay
+      title={t('debt.title')}
+      debt={debt}
+      byCard={{
+        label: t('debt.payByCard'),
+        onPress: () =>
+          navigation.navigate('CardPayment', {
+            charge: chargeOfDebt(debt),
+            debt,
+          }),
+      }}
+      atBank={{
+        label: t('debt.payAtBank'),
+        icon: 'bank-outline',
+        onPress: async () =>
+          navigation.navigate('BankSlip', {
+            slip: await dispatch(keepBankSlip(debt)),
+          }),
+      }}
+    />
+  );
+}

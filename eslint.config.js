@@ -70,6 +70,10 @@ module.exports = [
   {ignores: ['android', 'ios', '**/dist', '**/build', 'test-results']},
   ...reactNative,
   {
+    files: ['dev/**/*.js'],
+    languageOptions: {globals: {__filename: 'readonly'}},
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     plugins: {'import-x': importX},
     settings: {
@@ -77,6 +81,13 @@ module.exports = [
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
+      'import-x/order': [
+        'error',
+        {
+          alphabetize: {order: 'asc', caseInsensitive: true},
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
+        },
+      ],
       'import-x/no-cycle': ['error', {ignoreExternal: true}],
       '@typescript-eslint/no-unused-vars': [
         'error',

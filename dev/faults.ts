@@ -29,6 +29,11 @@ export class FaultSwitch<Call extends string> {
     this.nextFaults.set(call, fault);
   }
 
+  /** Whether a fault set with `next` still waits for its call. */
+  isPending(): boolean {
+    return this.nextFaults.size > 0;
+  }
+
   /** `callOf` names a request, or answers undefined to leave it alone. */
   attach(
     server: FastifyInstance,

@@ -1,6 +1,6 @@
 import type {Transaction} from '../database';
-import {sumOfLines} from '../vehicles/quote';
 import {lockVehicleOfReference, markYearsPaid} from '../vehicles/queries';
+import {sumOfLines} from '../vehicles/quote';
 import {
   cancelStandingReferences,
   lockReference,

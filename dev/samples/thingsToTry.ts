@@ -1,0 +1,20 @@
+import {testCards} from '../processor/testCards';
+import {sampleCentres, sampleClerks} from './accounts';
+
+const {username, password} = sampleClerks.north1;
+
+/** Shown by `npm run dev` and beside the preview. */
+export const thingsToTry: Record<string, string[]> = {
+  'Staff access': [`${sampleCentres.north.name} / ${username} / ${password}`],
+  'Vehicles (plate / end of serial)': [
+    'ABC1234 / 4X7K2: owes two years',
+    'GZP9051 / 62248: owes six years',
+    'N52KD / 31907: a motorcycle',
+    'HGR7720 / 58316: no debt',
+    'PRU0001 / 00001 to PRU0020 / 00020: more',
+  ],
+  Cards: [
+    `${testCards.visa.number}: approved`,
+    `${testCards.noFunds.number}: declined`,
+  ],
+};

@@ -109,6 +109,26 @@ CREATE INDEX payments_paid_at_centre ON payments (centre_id, paid_at)
 CREATE INDEX payments_unfinished_at_centre ON payments (centre_id)
   WHERE centre_id IS NOT NULL AND (status = 'CREATED' OR voucher_status = 'PENDING');
 
+-- Every row that a bank has reported, whether it paid its reference or not.
+CREATE TABLE bank_payments (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  -- No foreign key: a payment may arrive before its reference, or never have one.
+  reference text COLLATE "C" NOT NULL,
+  amount_cents bigint NOT NULL CHECK (amount_cents > 0),
+  paid_on date NOT NULL,
+  bank text NOT NULL,
+  folio text NOT NULL,
+  -- The bank and folio in a form that stays the same however a file spells them.
+  receipt_key text COLLATE "C" NOT NULL,
+  -- Why it did not pay its reference. Null when it did.
+  exception text
+    CHECK (exception IN ('UNKNOWN_REFERENCE', 'DUPLICATE', 'CANCELLED', 'WRONG_AMOUNT', 'LATE')),
+  -- What the reference's years were assessed at when it paid them.
+  assessed_cents bigint,
+  UNIQUE (reference, receipt_key),
+  CHECK (num_nulls(exception, assessed_cents) = 1)
+);
+
 CREATE TABLE documents (
   id uuid PRIMARY KEY,
   kind text NOT NULL,

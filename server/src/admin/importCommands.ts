@@ -1,6 +1,8 @@
 import type {Command} from 'commander';
 import {debtsImport} from './debts/debtsImport';
+import {referencesImport} from './references/referencesImport';
 import {runImport, type ImportKind, type ImportOptions} from './runImport';
+import {settlementsImport} from './settlements/settlementsImport';
 import {withToolServices} from './toolServices';
 
 function addImportCommand(
@@ -13,7 +15,10 @@ function addImportCommand(
     .summary(kind.summary)
     .description(`${kind.summary}\nColumns: ${kind.format.columns.join(', ')}`)
     .argument('<file>', 'a CSV file')
-    .option('--dry-run', 'check the file and change nothing')
+    .option(
+      '--dry-run',
+      'check the file, count what it would do, and change nothing',
+    )
     .option(
       '--encoding <name>',
       "the file's encoding, such as windows-1252",
@@ -30,7 +35,7 @@ function addImportCommand(
         );
         console.log(
           options.dryRun
-            ? 'The file is good. Nothing was changed.'
+            ? 'The file is good, and importing it would give these counts. Nothing was changed.'
             : 'Imported.',
         );
       }),
@@ -42,4 +47,6 @@ export function addImportCommands(program: Command): void {
     .command('import')
     .description("load one of the state's files");
   addImportCommand(imports, 'debts', debtsImport);
+  addImportCommand(imports, 'references', referencesImport);
+  addImportCommand(imports, 'settlements', settlementsImport);
 }

@@ -1,5 +1,4 @@
-import {isPlate, normalizeIdentifier} from '@al-corriente/contract/identifiers';
-import {BadCellError} from './faults';
+import {BadCellError, isNot} from './faults';
 
 const TEXT_MAX_LENGTH = 300;
 
@@ -7,6 +6,11 @@ const TEXT_MAX_LENGTH = 300;
 const AMOUNT =
   /^(-?)\$?(-?)(\d{1,9}|[1-9]\d{0,2}(?:,\d{3}){1,2}(?!,))(?:[.,](\d{1,2}))?$/;
 
+const YEAR = /^(19|20)\d\d$/;
+const YEAR_FIRST = /^(?<year>\d{4})[-/](?<month>\d\d?)[-/](?<day>\d\d?)$/;
+const DAY_FIRST = /^(?<day>\d\d?)[-/.](?<month>\d\d?)[-/.](?<year>\d{4})$/;
+
+/** One line of text, with single spaces. */
 export function readText(cell: string): string {
   if (cell === '') {
     throw new BadCellError('is empty');
@@ -17,41 +21,45 @@ export function readText(cell: string): string {
   if (cell.includes('\0')) {
     throw new BadCellError('holds a NUL character');
   }
-  return cell.replace(/\s+/g, ' ').normalize();
+  return cell.replace(/\s{2,}|[^\S ]/g, ' ').normalize();
 }
 
 export function readCents(cell: string): number {
   const [, signBefore, signAfter, pesos, centavos = ''] =
     AMOUNT.exec(cell.replace(/\s*\$\s*/, '$')) ?? [];
   if (!pesos || (signBefore && signAfter)) {
-    throw new BadCellError(
-      `"${cell}" is not an amount in pesos with at most two decimals`,
-    );
+    throw isNot(cell, 'an amount in pesos with at most two decimals');
   }
   const cents = Number(pesos.replaceAll(',', '') + centavos.padEnd(2, '0'));
   return signBefore || signAfter ? -cents : cents;
 }
 
+export function readPositiveCents(cell: string): number {
+  const cents = readCents(cell);
+  if (cents <= 0) {
+    throw isNot(cell, 'an amount above zero');
+  }
+  return cents;
+}
+
 export function readYear(cell: string): number {
-  if (!/^(19|20)\d\d$/.test(cell)) {
-    throw new BadCellError(`"${cell}" is not a year such as 2027`);
+  if (!YEAR.test(cell)) {
+    throw isNot(cell, 'a year such as 2027');
   }
   return Number(cell);
 }
 
-export function readPlate(cell: string): string {
-  const plate = normalizeIdentifier(cell);
-  if (!isPlate(plate)) {
-    throw new BadCellError(`"${cell}" is not 3 to 8 letters or digits`);
+/** Answers in the form 2027-01-31. */
+export function readDay(cell: string): string {
+  const {
+    year = '',
+    month = '',
+    day = '',
+  } = (YEAR_FIRST.exec(cell) ?? DAY_FIRST.exec(cell))?.groups ?? {};
+  const isoDay = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  // Date turns 30 February into a day of March.
+  if (!YEAR.test(year) || new Date(isoDay).getUTCDate() !== Number(day)) {
+    throw isNot(cell, 'a date such as 2027-01-31 or 31/01/2027 (day first)');
   }
-  return plate;
-}
-
-/** Old serials may hold I, O or Q. They are stored as the digits that the app tells people to type. */
-export function readSerial(cell: string): string {
-  const serial = normalizeIdentifier(cell);
-  if (!/^[A-Z0-9]{5,17}$/.test(serial)) {
-    throw new BadCellError(`"${cell}" is not 5 to 17 letters or digits`);
-  }
-  return serial.replaceAll('I', '1').replace(/[OQ]/g, '0');
+  return isoDay;
 }

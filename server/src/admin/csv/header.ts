@@ -1,4 +1,6 @@
 import {parse} from 'csv-parse/sync';
+import {BadFileError} from './faults';
+import {plainName} from './plainName';
 
 const SEPARATORS = [',', ';', '\t'];
 
@@ -7,15 +9,8 @@ export interface Header {
   /** Where the header's row starts in the text. */
   offset: number;
   separator: string;
+  /** Empty for a column with no name. */
   names: string[];
-}
-
-function plainName(cell: string): string {
-  return cell
-    .normalize('NFD')
-    .replace(/\p{Mark}/gu, '')
-    .trim()
-    .toLowerCase();
 }
 
 function namesIn(row: string, delimiter: string): string[] {
@@ -25,45 +20,48 @@ function namesIn(row: string, delimiter: string): string[] {
     relax_quotes: true,
     skip_records_with_error: true,
   });
-  const names = cells.map(plainName);
-  return names.slice(0, names.findLastIndex(Boolean) + 1);
+  return cells.map(cell => plainName(cell) || cell);
+}
+
+function* possibleHeaders(opening: string): Generator<Header> {
+  let line = 0;
+  for (const row of opening.matchAll(/[^\r\n]*(\r\n|\r|\n|$)/g)) {
+    line += 1;
+    for (const separator of SEPARATORS) {
+      const names = namesIn(row[0], separator);
+      yield {line, offset: row.index, separator, names};
+    }
+  }
+}
+
+function refuse({line}: Header, columns: string[], cause: string): never {
+  throw new BadFileError(columns.map(column => ({line, column, cause})));
 }
 
 /** The first row that names every column, whatever titles stand above it. */
-export function findHeader(
-  opening: string,
-  columns: readonly string[],
-): Header {
+export function findHeader(opening: string, columns: string[]): Header {
+  let closest: Header | undefined;
   let fewestMissing = columns;
-  for (const [index, row] of [
-    ...opening.matchAll(/(.*)(\r\n|\r|\n|$)/g),
-  ].entries()) {
-    for (const separator of SEPARATORS) {
-      const names = namesIn(row[0], separator);
-      const missing = columns.filter(column => !names.includes(column));
-      if (missing.length === 0) {
-        return requireDistinct(
-          {line: index + 1, offset: row.index, separator, names},
-          columns,
-        );
-      }
-      fewestMissing =
-        missing.length < fewestMissing.length ? missing : fewestMissing;
+  for (const header of possibleHeaders(opening)) {
+    const {names} = header;
+    const missing = columns.filter(column => !names.includes(column));
+    if (missing.length === 0) {
+      const repeated = columns.filter(
+        column => names.indexOf(column) !== names.lastIndexOf(column),
+      );
+      return repeated.length === 0
+        ? header
+        : refuse(header, repeated, 'the header names this column twice');
+    }
+    if (missing.length < fewestMissing.length) {
+      closest = header;
+      fewestMissing = missing;
     }
   }
-  throw new Error(
-    `The file has no header row with these columns: ${fewestMissing.join(', ')}.`,
-  );
-}
-
-function requireDistinct(header: Header, columns: readonly string[]): Header {
-  const repeated = columns.find(
-    column => header.names.indexOf(column) !== header.names.lastIndexOf(column),
-  );
-  if (repeated) {
-    throw new Error(
-      `line ${header.line}, ${repeated}: the header names this column twice`,
-    );
+  if (closest) {
+    refuse(closest, fewestMissing, 'the header lacks this column');
   }
-  return header;
+  throw new Error(
+    `The file has no header row. It must name ${columns.join(', ')}, separated by commas, semicolons or tabs.`,
+  );
 }

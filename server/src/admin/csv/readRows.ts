@@ -1,76 +1,82 @@
-import {createReadStream} from 'node:fs';
-import {pipeline} from 'node:stream';
-import {parse} from 'csv-parse';
+import {decodeFile} from './decodeFile';
 import {BadCellError, FAULTS_LISTED, type Fault} from './faults';
 import {findHeader, type Header} from './header';
-
-const CHUNK_BYTES = 64 * 1024;
-const ROWS_PER_CHUNK = 1000;
-const ROW_MAX_BYTES = 64 * 1024;
+import {splitRecords, type CsvRecord} from './splitRecords';
 
 type StagedValue = string | number | boolean | null;
 export type StagedRow = [line: number, ...values: StagedValue[]];
 
-/** Reads one column of the current row with a reader from cells.ts. */
+/** Reads one column of the current row. A bad cell is recorded as a fault and reads as null. */
 export type ReadCell = <Value>(
   column: string,
   read: (cell: string) => Value,
-) => Value;
+) => Value | null;
 
 export interface FileFormat {
-  columns: readonly string[];
+  columns: string[];
   readRow(cell: ReadCell): StagedValue[];
 }
 
-async function* decode(
-  file: string,
-  encoding: string,
-): AsyncGenerator<string, undefined> {
-  const decoder = new TextDecoder(encoding, {fatal: true});
-  try {
-    for await (const bytes of createReadStream(file, {
-      highWaterMark: CHUNK_BYTES,
-    })) {
-      yield decoder.decode(bytes, {stream: true});
-    }
-    yield decoder.decode();
-  } catch (error) {
-    if (
-      (error as NodeJS.ErrnoException).code ===
-      'ERR_ENCODING_INVALID_ENCODED_DATA'
-    ) {
-      throw new Error(
-        `The file is not ${encoding}. If Excel saved it, add --encoding windows-1252.`,
-      );
-    }
-    throw error;
-  }
+/** The faults found so far, and what could be read of the rows that have them. */
+export interface Rejects {
+  faults: Fault[];
+  rows: StagedRow[];
 }
 
-function readRow(
-  cells: string[],
-  line: number,
-  {names}: Header,
-  format: FileFormat,
-): StagedRow | Fault {
-  if (cells.length > names.length && cells.slice(names.length).some(Boolean)) {
-    const cause =
-      'there are filled cells beyond the header; put quotes around a value such as $1,177.50';
-    return {line, column: names.at(-1) ?? '', cause};
+const QUOTING_ADVICE = 'put quotes around a value such as $1,177.50';
+
+/** A separator inside an unquoted value pushes the rest of the row to the right. */
+function findOverflow(
+  {line, cells}: CsvRecord,
+  {names, separator}: Header,
+): Fault | undefined {
+  const last = names.findLastIndex(Boolean);
+  if (cells.findLastIndex(Boolean) > last) {
+    const cause = `there are filled cells beyond the header; ${QUOTING_ADVICE}`;
+    return {line, column: names[last] ?? '', cause};
   }
-  let column = '';
-  try {
-    const values = format.readRow((name, read) => {
-      column = name;
-      return read(cells[names.indexOf(name)]?.trim() ?? '');
-    });
-    return [line, ...values];
-  } catch (error) {
-    if (error instanceof BadCellError) {
-      return {line, column, cause: error.message};
+  // With an empty last column, the only sign left is an amount that goes on in the next cell.
+  if (separator === ',' && cells.length > names.length) {
+    const index = names.indexOf('importe');
+    const amount = cells.slice(index, index + 2).join();
+    if (/^[-$ \d]+,\d{1,3}(\.\d+)?$/.test(amount)) {
+      const cause = `${amount} is split over two cells; ${QUOTING_ADVICE}`;
+      return {line, column: 'importe', cause};
     }
-    throw error;
   }
+  return undefined;
+}
+
+/** Undefined for a blank row, and for a bad one, which goes to `rejects`. */
+function readRow(
+  record: CsvRecord,
+  header: Header,
+  format: FileFormat,
+  rejects: Rejects,
+): StagedRow | undefined {
+  const {line, cells} = record;
+  if (cells.every(cell => cell.trim() === '')) {
+    return undefined;
+  }
+  const faults: Fault[] = [];
+  const values = format.readRow((column, read) => {
+    try {
+      return read(cells[header.names.indexOf(column)]?.trim() ?? '');
+    } catch (error) {
+      if (!(error instanceof BadCellError)) {
+        throw error;
+      }
+      faults.push({line, column, cause: error.message});
+      return null;
+    }
+  });
+  const overflow = findOverflow(record, header);
+  if (!overflow && faults.length === 0) {
+    return [line, ...values];
+  }
+  rejects.faults.push(...(overflow ? [overflow] : faults));
+  rejects.rows.push([line, ...values]);
+  return undefined;
 }
 
 /** Streams a spreadsheet's CSV as chunks of clean rows, and gives up once enough faults are known. */
@@ -78,53 +84,31 @@ export async function* readRows(
   file: string,
   encoding: string,
   format: FileFormat,
-  onFault: (fault: Fault) => void,
+  rejects: Rejects,
 ): AsyncGenerator<StagedRow[]> {
-  const text = decode(file, encoding);
-  const opening = (await text.next()).value ?? '';
-  const header = findHeader(opening, format.columns);
-
-  async function* fromHeaderOn(): AsyncGenerator<string> {
-    yield opening.slice(header.offset);
+  const text = decodeFile(file, encoding);
+  async function* startingWith(start: string): AsyncGenerator<string> {
+    yield start;
     yield* text;
   }
-  const parser = parse({
-    delimiter: header.separator,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    max_record_size: ROW_MAX_BYTES,
-    relax_column_count: true,
-    relax_quotes: true,
-    trim: true,
-    from: 2,
-  });
-  // A failure reaches the loop below through the parser.
-  const records: AsyncIterable<string[]> = pipeline(
-    fromHeaderOn,
-    parser,
-    () => {},
-  );
-
-  let rows: StagedRow[] = [];
-  let faultCount = 0;
-  let line = header.line + 1;
-  for await (const cells of records) {
-    if (cells.some(Boolean)) {
-      const row = readRow(cells, line, header, format);
-      if (Array.isArray(row)) {
-        rows.push(row);
-      } else {
-        onFault(row);
-        faultCount += 1;
+  try {
+    const opening = (await text.next()).value ?? '';
+    const header = findHeader(opening, format.columns);
+    const chunks = splitRecords(
+      startingWith(opening.slice(header.offset)),
+      header,
+      fault => rejects.faults.push(fault),
+    );
+    for await (const records of chunks) {
+      yield records
+        .map(record => readRow(record, header, format, rejects))
+        .filter(row => row !== undefined);
+      if (rejects.faults.length >= FAULTS_LISTED) {
+        return;
       }
     }
-    if (faultCount === FAULTS_LISTED) {
-      return;
-    }
-    if (rows.length === ROWS_PER_CHUNK) {
-      yield rows;
-      rows = [];
-    }
-    line += cells.join('').split('\n').length;
+  } finally {
+    // Closes the file when reading stops early.
+    await text.return(undefined);
   }
-  yield rows;
 }

@@ -1,5 +1,6 @@
-import {onlyRow, transact, type Transaction} from '../../database';
+import {onlyRow, type Transaction} from '../../database';
 import {cancelStandingReferences} from '../../references/queries';
+import {forEachBatch} from '../forEachBatch';
 import type {Counts, ImportRun} from '../runImport';
 
 const VEHICLES_PER_BATCH = 1000;
@@ -7,8 +8,7 @@ const VEHICLES_PER_BATCH = 1000;
 // One row for each vehicle, without the years that sum to zero.
 const GROUP_VEHICLES = `
   CREATE TEMP TABLE file_vehicles AS
-  SELECT (row_number() OVER () - 1) / ${VEHICLES_PER_BATCH} AS batch, serial, min(plate) AS plate,
-    (array_agg(description ORDER BY line))[1] AS description,
+  SELECT serial, min(plate) AS plate, min(description) AS description,
     coalesce(
       jsonb_agg(
         jsonb_build_object('year', year, 'concept', concept, 'amountCents', amount_cents)
@@ -20,91 +20,85 @@ const GROUP_VEHICLES = `
   ) AS with_year_totals
   GROUP BY serial`;
 
+const UNPAID_LINES = `
+  CASE WHEN paid_years <> '{}' THEN lines_without_years(lines, paid_years) ELSE lines END`;
+
+// The same lines in another order are the same debt, and must not cancel anybody's slip.
+const SAME_DEBT = `(owed_lines @> ${UNPAID_LINES} AND owed_lines <@ ${UNPAID_LINES})`;
+
+// This needs no lock: a payment takes the same years from both sides, so what is the same stays so.
+const FIND_CHANGES = `
+  CREATE TEMP TABLE changes AS
+  SELECT id, serial, filed.plate, filed.description, lines, NOT ${SAME_DEBT} AS debt_differs,
+    (row_number() OVER (ORDER BY id, serial) - 1) / ${VEHICLES_PER_BATCH} AS batch
+  FROM file_vehicles filed LEFT JOIN vehicles USING (serial)
+  WHERE (vehicles.plate = filed.plate AND vehicles.description = filed.description AND ${SAME_DEBT})
+    IS NOT TRUE`;
+
+const COUNT_CHANGES = `
+  SELECT count(*) - count(id) AS "vehicles added",
+    count(id) AS "vehicles changed",
+    (SELECT count(*) FROM file_vehicles) - count(*) AS "vehicles unchanged",
+    count(*) FILTER (WHERE debt_differs) AS "debts changed",
+    (
+      SELECT count(*) FROM changes JOIN vehicles USING (plate) WHERE changes.serial <> vehicles.serial
+    ) AS "plates moved",
+    (
+      SELECT coalesce(sum(jsonb_array_length(lines) - jsonb_array_length(${UNPAID_LINES})), 0)
+      FROM file_vehicles JOIN vehicles USING (serial) WHERE paid_years <> '{}'
+    ) AS "rows of paid years skipped"
+  FROM changes`;
+
 const LOCK_VEHICLES = `
   SELECT FROM vehicles
-  WHERE serial = ANY(ARRAY(SELECT serial FROM file_vehicles WHERE batch = $1))
-    OR plate = ANY(ARRAY(SELECT plate FROM file_vehicles WHERE batch = $1))
+  WHERE id = ANY(ARRAY(SELECT id FROM changes WHERE batch = $1))
+    OR plate = ANY(ARRAY(SELECT plate FROM changes WHERE batch = $1))
   ORDER BY id
   FOR UPDATE`;
 
-const COMPARE_DEBTS = `
-  SELECT coalesce(array_agg(id) FILTER (WHERE owed_lines <> unpaid), '{}') AS "changedIds",
-    coalesce(sum(jsonb_array_length(lines) - jsonb_array_length(unpaid)), 0) AS skipped
-  FROM file_vehicles JOIN vehicles USING (serial), lines_without_years(lines, paid_years) AS unpaid
-  WHERE batch = $1`;
+const FIND_CHANGED_DEBTS = `
+  SELECT id FROM changes JOIN vehicles USING (id) WHERE batch = $1 AND NOT ${SAME_DEBT}`;
 
 const FREE_MOVED_PLATES = `
   UPDATE vehicles SET plate = NULL
-  FROM file_vehicles filed
-  WHERE batch = $1 AND vehicles.plate = filed.plate AND vehicles.serial <> filed.serial`;
+  FROM changes
+  WHERE batch = $1 AND vehicles.plate = changes.plate AND vehicles.serial <> changes.serial`;
 
 const UPDATE_VEHICLES = `
   UPDATE vehicles
-  SET plate = filed.plate, description = filed.description, owed_lines = lines_without_years(lines, paid_years)
-  FROM file_vehicles filed
-  WHERE batch = $1 AND vehicles.serial = filed.serial
-    AND (vehicles.plate, vehicles.description, owed_lines)
-      IS DISTINCT FROM (filed.plate, filed.description, lines_without_years(lines, paid_years))`;
+  SET plate = changes.plate, description = changes.description, owed_lines = ${UNPAID_LINES}
+  FROM changes
+  WHERE batch = $1 AND vehicles.id = changes.id`;
 
 const ADD_VEHICLES = `
   INSERT INTO vehicles (serial, plate, description, owed_lines)
-  SELECT serial, plate, description, lines FROM file_vehicles filed
-  WHERE batch = $1 AND NOT EXISTS (SELECT FROM vehicles WHERE serial = filed.serial)`;
-
-interface BatchCounts {
-  added: number;
-  changed: number;
-  skipped: number;
-}
+  SELECT serial, plate, description, lines FROM changes WHERE batch = $1 AND id IS NULL`;
 
 async function applyBatch(
   tx: Transaction,
   batch: number,
   today: string,
-): Promise<BatchCounts> {
+): Promise<void> {
   await tx.query(LOCK_VEHICLES, [batch]);
-  const {changedIds, skipped} = onlyRow(
-    await tx.query<{changedIds: number[]; skipped: number}>(COMPARE_DEBTS, [
-      batch,
-    ]),
-  );
+  const changed = await tx.query<{id: number}>(FIND_CHANGED_DEBTS, [batch]);
+  const changedIds = changed.rows.map(vehicle => vehicle.id);
   await cancelStandingReferences(tx, changedIds, today);
   await tx.query(FREE_MOVED_PLATES, [batch]);
-  const changed = await tx.query(UPDATE_VEHICLES, [batch]);
-  const added = await tx.query(ADD_VEHICLES, [batch]);
-  return {added: added.rowCount ?? 0, changed: changed.rowCount ?? 0, skipped};
+  await tx.query(UPDATE_VEHICLES, [batch]);
+  await tx.query(ADD_VEHICLES, [batch]);
 }
 
-export async function applyDebts({
-  connection,
-  clock,
-  onProgress,
-}: ImportRun): Promise<Counts> {
-  const vehicleCount = (await connection.query(GROUP_VEHICLES)).rowCount ?? 0;
-  await connection.query(
-    'CREATE INDEX ON file_vehicles (batch); ANALYZE file_vehicles',
-  );
-
-  const total: BatchCounts = {added: 0, changed: 0, skipped: 0};
-  for (let batch = 0; batch * VEHICLES_PER_BATCH < vehicleCount; batch++) {
-    if (batch % 100 === 0) {
-      onProgress(
-        `Applying vehicle ${batch * VEHICLES_PER_BATCH + 1} of ${vehicleCount}`,
-      );
-    }
-    const counts = await transact(connection, tx =>
+export async function applyDebts(run: ImportRun): Promise<Counts> {
+  const {connection, clock, dryRun, onProgress} = run;
+  onProgress('Comparing the file with the registry');
+  await connection.query(GROUP_VEHICLES);
+  await connection.query(FIND_CHANGES);
+  const counts = onlyRow(await connection.query<Counts>(COUNT_CHANGES));
+  if (!dryRun) {
+    await forEachBatch(run, 'changes', (tx, batch) =>
       applyBatch(tx, batch, clock.today()),
     );
-    total.added += counts.added;
-    total.changed += counts.changed;
-    total.skipped += counts.skipped;
+    await connection.query('ANALYZE vehicles');
   }
-  await connection.query('ANALYZE vehicles');
-
-  return {
-    'vehicles added': total.added,
-    'vehicles changed': total.changed,
-    'vehicles unchanged': vehicleCount - total.added - total.changed,
-    'rows of paid years skipped': total.skipped,
-  };
+  return counts;
 }

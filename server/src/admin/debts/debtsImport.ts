@@ -1,10 +1,5 @@
-import {
-  readCents,
-  readPlate,
-  readSerial,
-  readText,
-  readYear,
-} from '../csv/cells';
+import {readCents, readText, readYear} from '../csv/cells';
+import {readPlate, readSerial} from '../csv/identifierCells';
 import type {FileFormat} from '../csv/readRows';
 import type {ImportKind} from '../runImport';
 import {applyDebts} from './applyDebts';

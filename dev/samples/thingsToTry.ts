@@ -1,5 +1,6 @@
 import {testCards} from '../processor/testCards';
 import {sampleCentres, sampleClerks} from './accounts';
+import {sampleReferences} from './references';
 
 const {username, password} = sampleClerks.north1;
 
@@ -12,6 +13,14 @@ export const thingsToTry: Record<string, string[]> = {
     'N52KD / 31907: a motorcycle',
     'HGR7720 / 58316: no debt',
     'PRU0001 / 00001 to PRU0020 / 00020: more',
+  ],
+  'F7 references': [
+    `${sampleReferences.valid}: valid`,
+    `${sampleReferences.longConcept}: valid, long concept`,
+    `${sampleReferences.paid}: paid`,
+    `${sampleReferences.expired}: expired`,
+    `${sampleReferences.cancelled}: cancelled`,
+    `${sampleReferences.unknown}: not found`,
   ],
   Cards: [
     `${testCards.visa.number}: approved`,

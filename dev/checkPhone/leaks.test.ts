@@ -27,5 +27,13 @@ it.each([
   ['a sample plate', 'ABC1234'],
   ['a sample serial', '3N1CN7AD5KL84X7K2'],
 ])('finds %s in built code', (_name, value) => {
-  expect(sampleValuesIn(`var example = "${value}";`)).toEqual([value]);
+  const built = Buffer.from(`var example = "${value}";`);
+
+  expect(sampleValuesIn(built)).toEqual([value]);
+});
+
+it('finds a sample plate in an accented text as Hermes stores it', () => {
+  const built = Buffer.from('Escríbela así: ABC1234', 'utf16le');
+
+  expect(sampleValuesIn(built)).toEqual(['ABC1234']);
 });

@@ -29,7 +29,11 @@ function sampleValues(): Set<string> {
   ]);
 }
 
-/** The test logins, test cards and sample vehicles that this code holds. */
-export function sampleValuesIn(code: string): string[] {
-  return [...sampleValues()].filter(value => code.includes(value));
+/** The test logins, test cards and sample vehicles that a built file holds. */
+export function sampleValuesIn(built: Buffer): string[] {
+  // Hermes stores a text with any accent in it as UTF-16.
+  return [...sampleValues()].filter(
+    value =>
+      built.includes(value) || built.includes(Buffer.from(value, 'utf16le')),
+  );
 }

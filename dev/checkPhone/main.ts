@@ -30,9 +30,9 @@ async function checkPlatform(
   folder: string,
 ): Promise<void> {
   const bundle = await buildReleaseBundle(platform, folder);
-  const excess = bundle.bytecodeBytes - BYTECODE_LIMIT_BYTES;
+  const excess = bundle.bytecode.length - BYTECODE_LIMIT_BYTES;
   report(
-    `${platform}: ${megabytes(bundle.bytecodeBytes)} of Hermes bytecode, limit ${megabytes(BYTECODE_LIMIT_BYTES)}`,
+    `${platform}: ${megabytes(bundle.bytecode.length)} of Hermes bytecode, limit ${megabytes(BYTECODE_LIMIT_BYTES)}`,
     excess > 0 ? [`${excess} bytes too large`] : [],
   );
   report(
@@ -41,7 +41,7 @@ async function checkPlatform(
   );
   report(
     `${platform}: no test login, test card or sample vehicle`,
-    sampleValuesIn(bundle.code),
+    sampleValuesIn(bundle.bytecode),
   );
   await runCodegen(platform, folder);
   report(
@@ -54,13 +54,11 @@ async function checkServerBuild(): Promise<void> {
   await run('npm', ['run', 'build', '--workspace=server']);
   const folder = path.join(projectRoot, 'server/dist');
   const contents = await Promise.all(
-    (await readdir(folder)).map(name =>
-      readFile(path.join(folder, name), 'utf8'),
-    ),
+    (await readdir(folder)).map(name => readFile(path.join(folder, name))),
   );
   report(
     'server: no test login, test card or sample vehicle',
-    sampleValuesIn(contents.join('\n')),
+    sampleValuesIn(Buffer.concat(contents)),
   );
 }
 

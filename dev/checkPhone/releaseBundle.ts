@@ -1,4 +1,4 @@
-import {readFile, stat} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {projectRoot, reactNative, run} from './tools';
 
@@ -6,10 +6,9 @@ export const platforms = ['android', 'ios'] as const;
 export type Platform = (typeof platforms)[number];
 
 export interface ReleaseBundle {
-  code: string;
+  bytecode: Buffer;
   /** Relative to the project's root. */
   sourceFiles: string[];
-  bytecodeBytes: number;
 }
 
 const hermesc = path.join(
@@ -49,8 +48,7 @@ export async function buildReleaseBundle(
     await readFile(sourceMap, 'utf8'),
   );
   return {
-    code: await readFile(script, 'utf8'),
+    bytecode: await readFile(bytecode),
     sourceFiles: sources.map(file => path.relative(projectRoot, file)),
-    bytecodeBytes: (await stat(bytecode)).size,
   };
 }

@@ -69,7 +69,7 @@ async function sweepPayment(
   }
 }
 
-/** One pass over every payment that is open or may still hold money, claims first. */
+/** One pass over the payments that are open or may still hold money as it starts, claims first. */
 export async function sweep(
   services: Services,
   stop?: AbortSignal,

@@ -39,6 +39,7 @@ export function createHttpCardProcessor(
           ...(order && {'content-type': 'application/json'}),
         },
         body: order && JSON.stringify(order),
+        redirect: 'manual',
         signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       const body = await response.text();
@@ -53,12 +54,27 @@ export function createHttpCardProcessor(
     }
   }
 
-  const orderPath = (id: string): string => `/orders/${encodeURIComponent(id)}`;
+  async function callOrder(
+    method: 'GET' | 'POST',
+    id: string,
+    action = '',
+  ): Promise<Order> {
+    const order = await call(
+      method,
+      `/orders/${encodeURIComponent(id)}${action}`,
+    );
+    if (order.id !== id) {
+      throw new OrderUnknownError(
+        'The card processor answered about another order.',
+      );
+    }
+    return order;
+  }
 
   return {
     createOrder: order => call('POST', '/orders', order),
-    readOrder: id => call('GET', orderPath(id)),
-    captureOrder: id => call('POST', `${orderPath(id)}/capture`),
-    voidOrder: id => call('POST', `${orderPath(id)}/void`),
+    readOrder: id => callOrder('GET', id),
+    captureOrder: id => callOrder('POST', id, '/capture'),
+    voidOrder: id => callOrder('POST', id, '/void'),
   };
 }

@@ -1,11 +1,8 @@
 import {pino} from 'pino';
-import {createClock} from '../server/src/clock';
-import {openDatabase} from '../server/src/database';
 import type {Api} from '../server/src/http/api';
 import {buildApi} from '../server/src/http/buildApi';
 import type {Log} from '../server/src/log';
-import {createHttpCardProcessor} from '../server/src/payments/httpCardProcessor';
-import type {Services} from '../server/src/services';
+import {openServices, type Services} from '../server/src/services';
 import {readSettings, serverSettingsSchema} from '../server/src/settings';
 import {addControlRoutes} from './controlRoutes';
 import {FaultSwitch} from './faults';
@@ -56,13 +53,11 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ...devEnvironment(options.databaseUrl, processor),
     ...options.environment,
   });
-  const services: Services = {
+  const services = openServices(
     settings,
-    db: openDatabase(settings.DATABASE_URL),
-    processor: createHttpCardProcessor(processor.url, processor.key),
-    clock: createClock(settings.TIME_ZONE, options.now),
-    log: options.log ?? pino({level: 'error'}),
-  };
+    options.log ?? pino({level: 'error'}),
+    options.now,
+  );
 
   const api = await buildApi(services);
   const faults = new FaultSwitch<string>();

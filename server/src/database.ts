@@ -3,6 +3,7 @@ import {
   TypeOverrides,
   types,
   type PoolClient,
+  type PoolConfig,
   type QueryResult,
   type QueryResultRow,
 } from 'pg';
@@ -22,11 +23,15 @@ apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, text =>
   parseTimestamp(text).toISOString(),
 );
 
-export function openDatabase(connectionString: string): Database {
+export function openDatabase(
+  connectionString: string,
+  config?: PoolConfig,
+): Database {
   const pool = new Pool({
     connectionString,
     types: apiTypes,
     connectionTimeoutMillis: 10_000,
+    ...config,
   });
   // A lost connection fails its own query and the pool replaces it.
   // Left unheard, these events would end the process as well.

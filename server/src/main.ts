@@ -1,28 +1,17 @@
 import {destination} from 'pino';
-import {createClock} from './clock';
-import {openDatabase} from './database';
 import {buildApi} from './http/buildApi';
 import {createLog} from './log';
-import {createHttpCardProcessor} from './payments/httpCardProcessor';
 import {startSweeping} from './payments/sweep';
 import {requireMigrated} from './schemaVersion';
-import type {Services} from './services';
+import {openServices} from './services';
 import {loadEnvironment, readSettings, serverSettingsSchema} from './settings';
 
 async function main(): Promise<void> {
   const settings = readSettings(serverSettingsSchema, loadEnvironment());
-  const services: Services = {
-    settings,
-    db: openDatabase(settings.DATABASE_URL),
-    processor: createHttpCardProcessor(
-      settings.CARD_PROCESSOR_URL,
-      settings.CARD_PROCESSOR_KEY,
-    ),
-    clock: createClock(settings.TIME_ZONE),
-    log: createLog(
-      destination({sync: false, minLength: 8192, periodicFlush: 1000}),
-    ),
-  };
+  const log = createLog(
+    destination({sync: false, minLength: 8192, periodicFlush: 1000}),
+  );
+  const services = openServices(settings, log);
   await requireMigrated(services.db);
 
   const api = await buildApi(services);
@@ -35,6 +24,8 @@ async function main(): Promise<void> {
   }
   process.once('SIGTERM', shutDown);
   process.once('SIGINT', shutDown);
+  // Whoever started the server is waiting to read its address.
+  log.flush();
 }
 
 main().catch((error: Error) => {

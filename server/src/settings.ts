@@ -23,6 +23,11 @@ const secureUrl = z
   .refine(isHttpsOrLoopback, 'must be HTTPS unless it is loopback')
   .transform(address => address.replace(/\/+$/, ''));
 
+const wholeNumber = z
+  .string()
+  .regex(/^\d+$/, 'must be a whole number')
+  .transform(Number);
+
 const json = z.string().transform((text, context): unknown => {
   try {
     return JSON.parse(text);
@@ -48,9 +53,10 @@ export const serverSettingsSchema = toolSettingsSchema.extend({
   CARD_PROCESSOR_KEY: z.string().min(1),
   BANK_AGREEMENTS: json.pipe(z.array(bankAgreementSchema).min(1)),
   HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(1).max(65535).default(4000),
+  // 0 takes any free port, which the log then names.
+  PORT: wholeNumber.pipe(z.int().max(65535)).default(4000),
   TRUST_PROXY: z.string().min(1).default('loopback'),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(300),
+  RATE_LIMIT_PER_MINUTE: wholeNumber.pipe(z.int().positive()).default(300),
   SWEEP_SECONDS: z.coerce.number().positive().max(3600).default(30),
 });
 export type Settings = z.infer<typeof serverSettingsSchema>;

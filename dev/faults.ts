@@ -17,7 +17,7 @@ const DELAY_MS = 3000;
 /** Makes a server misbehave on demand. */
 export class FaultSwitch<Call extends string> {
   private rule: FaultRule<Call> | undefined;
-  private readonly nextFaults = new Map<Call, Fault>();
+  private readonly nextRules = new Map<Call, FaultRule<Call>>();
 
   /** Applies to every call from now on. With no rule, the server behaves again. */
   set(rule?: FaultRule<Call>): void {
@@ -26,12 +26,19 @@ export class FaultSwitch<Call extends string> {
 
   /** Applies to the next such call only. */
   next(call: Call, fault: Fault): void {
-    this.nextFaults.set(call, fault);
+    this.nextRules.set(call, () => fault);
+  }
+
+  /** Holds the next such call back. Resolves once it has arrived, with the function that lets it go on. */
+  pauseNext(call: Call): Promise<(fault?: Fault) => void> {
+    return new Promise(arrived => {
+      this.nextRules.set(call, () => new Promise(resume => arrived(resume)));
+    });
   }
 
   /** Whether a fault set with `next` still waits for its call. */
   isPending(): boolean {
-    return this.nextFaults.size > 0;
+    return this.nextRules.size > 0;
   }
 
   /** `callOf` names a request, or answers undefined to leave it alone. */
@@ -63,8 +70,8 @@ export class FaultSwitch<Call extends string> {
   }
 
   private async take(call: Call): Promise<Fault | undefined> {
-    const fault = this.nextFaults.get(call);
-    this.nextFaults.delete(call);
-    return fault ?? this.rule?.(call);
+    const rule = this.nextRules.get(call) ?? this.rule;
+    this.nextRules.delete(call);
+    return rule?.(call);
   }
 }

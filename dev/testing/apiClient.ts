@@ -67,3 +67,11 @@ export async function signedInClient(
   });
   return apiClient(url, body.token);
 }
+
+/** Makes the same call many times at once. */
+export function atOnce<Result>(
+  count: number,
+  call: (index: number) => Promise<Result>,
+) {
+  return Promise.all(Array.from({length: count}, (_, index) => call(index)));
+}

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">AlCorriente</string>
+    <string name="app_name">Al Corriente</string>
 </resources>

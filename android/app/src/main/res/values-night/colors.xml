@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#93C5FD</color>
+</resources>

@@ -2,6 +2,7 @@ import {useImperativeHandle, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
+  CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
@@ -14,18 +15,15 @@ export function Viewfinder({
   onError,
 }: ViewfinderProps): ReactNode {
   const device = useCameraDevice('back');
-  // iOS would choose HEIC.
-  const output = usePhotoOutput({containerFormat: 'jpeg'});
+  const output = usePhotoOutput({
+    // iOS would choose HEIC.
+    containerFormat: 'jpeg',
+    // 5 megapixels. The default 12 take 49 MB as a bitmap, and as much again to turn upright.
+    targetResolution: CommonResolutions.QHD_4_3,
+  });
 
   useImperativeHandle(ref, () => ({
-    async takePhoto() {
-      const photo = await output.capturePhoto({}, {});
-      try {
-        return await compressPhoto(photo);
-      } finally {
-        photo.dispose();
-      }
-    },
+    takePhoto: async () => compressPhoto(await output.capturePhoto({}, {})),
   }));
 
   return (
@@ -38,6 +36,8 @@ export function Viewfinder({
         // A voucher lies flat, where the phone's sensor cannot tell which way is up.
         orientationSource="interface"
         resizeMode="contain"
+        // Android's default surface supports no layering, and the panel is rounded and fades in.
+        implementationMode="compatible"
         enableNativeTapToFocusGesture
         onError={onError}
       />

@@ -14,6 +14,10 @@ function pathOf(name: string): string {
   return `${FOLDER}/${name}`;
 }
 
+export function isKept(uri: string): boolean {
+  return toPath(uri).startsWith(`${FOLDER}/`);
+}
+
 export async function deleteIfPresent(path: string): Promise<void> {
   if (await exists(path)) {
     await unlink(path);

@@ -3,12 +3,11 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import {Linking} from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import {getLocales} from 'react-native-localize';
-import {captureRef} from 'react-native-view-shot';
 import type {Device} from '../Device';
 import {camera} from './camera';
+import {captureView} from './captureView';
 import {CheckoutBrowser} from './CheckoutBrowser';
 import {files} from './files';
-import {toUri} from './fileUris';
 import {photoLibrary} from './photoLibrary';
 import {printer} from './printer';
 import {sharing} from './sharing';
@@ -20,8 +19,7 @@ export const nativeDevice: Device = {
   camera,
   CheckoutBrowser,
   photoLibrary,
-  // No width or height: resizing would blur the bars.
-  captureView: async view => toUri(await captureRef(view, {format: 'png'})),
+  captureView,
   files,
   sharing,
   storage: createAsyncStorage('al-corriente'),

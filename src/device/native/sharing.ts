@@ -1,7 +1,7 @@
-import {CachesDirectoryPath, copyFile, mkdir} from 'react-native-fs';
+import {CachesDirectoryPath, copyFile, mkdir, moveFile} from 'react-native-fs';
 import Share from 'react-native-share';
 import type {Sharing} from '../Device';
-import {deleteIfPresent} from './files';
+import {deleteIfPresent, isKept} from './files';
 import {toPath, toUri} from './fileUris';
 
 // Android shares only from the cache folder.
@@ -9,10 +9,12 @@ const FOLDER = `${CachesDirectoryPath}/outgoing`;
 
 export const sharing: Sharing = {
   async share({uri, name, type}) {
-    const copy = `${FOLDER}/${name}`;
+    // Android's receiving app reads after the sheet has closed, so a file stays until the next share.
+    await deleteIfPresent(FOLDER);
     await mkdir(FOLDER);
-    await deleteIfPresent(copy);
-    await copyFile(toPath(uri), copy);
-    await Share.open({url: toUri(copy), type, failOnCancel: false});
+    const outgoing = `${FOLDER}/${name}`;
+    const transfer = isKept(uri) ? copyFile : moveFile;
+    await transfer(toPath(uri), outgoing);
+    await Share.open({url: toUri(outgoing), type, failOnCancel: false});
   },
 };

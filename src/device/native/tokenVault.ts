@@ -14,10 +14,13 @@ export const tokenVault: TokenVault = {
     return entry ? entry.password : null;
   },
   async write(token) {
-    await setGenericPassword('staff', token, {
+    const isStored = await setGenericPassword('staff', token, {
       service,
       accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
     });
+    if (!isStored) {
+      throw new Error('The keychain did not store the token.');
+    }
   },
   async clear() {
     await resetGenericPassword({service});

@@ -5,21 +5,6 @@ import type {Counts, ImportRun} from '../runImport';
 
 const VEHICLES_PER_BATCH = 1000;
 
-// One row for each vehicle, without the years that sum to zero.
-const GROUP_VEHICLES = `
-  CREATE TEMP TABLE file_vehicles AS
-  SELECT serial, min(plate) AS plate, min(description) AS description,
-    coalesce(
-      jsonb_agg(
-        jsonb_build_object('year', year, 'concept', concept, 'amountCents', amount_cents)
-        ORDER BY year DESC, line
-      ) FILTER (WHERE year_cents > 0),
-      '[]') AS lines
-  FROM (
-    SELECT *, sum(amount_cents) OVER (PARTITION BY serial, year) AS year_cents FROM file_rows
-  ) AS with_year_totals
-  GROUP BY serial`;
-
 const UNPAID_LINES = `
   CASE WHEN paid_years <> '{}' THEN lines_without_years(lines, paid_years) ELSE lines END`;
 
@@ -29,20 +14,24 @@ const SAME_DEBT = `(owed_lines @> ${UNPAID_LINES} AND owed_lines <@ ${UNPAID_LIN
 // This needs no lock: a payment takes the same years from both sides, so what is the same stays so.
 const FIND_CHANGES = `
   CREATE TEMP TABLE changes AS
-  SELECT id, serial, filed.plate, filed.description, lines, NOT ${SAME_DEBT} AS debt_differs,
+  SELECT id, serial, filed.plate, filed.description, lines, plate_holder_id,
+    NOT ${SAME_DEBT} AS debt_differs,
     (row_number() OVER (ORDER BY id, serial) - 1) / ${VEHICLES_PER_BATCH} AS batch
-  FROM file_vehicles filed LEFT JOIN vehicles USING (serial)
+  FROM file_vehicles filed
+  LEFT JOIN (SELECT plate, id AS plate_holder_id FROM vehicles) AS holders USING (plate)
+  LEFT JOIN vehicles USING (serial)
   WHERE (vehicles.plate = filed.plate AND vehicles.description = filed.description AND ${SAME_DEBT})
     IS NOT TRUE`;
+
+const PLATE_MOVES =
+  '(plate_holder_id IS NOT NULL AND plate_holder_id IS DISTINCT FROM id)';
 
 const COUNT_CHANGES = `
   SELECT count(*) - count(id) AS "vehicles added",
     count(id) AS "vehicles changed",
     (SELECT count(*) FROM file_vehicles) - count(*) AS "vehicles unchanged",
     count(*) FILTER (WHERE debt_differs) AS "debts changed",
-    (
-      SELECT count(*) FROM changes JOIN vehicles USING (plate) WHERE changes.serial <> vehicles.serial
-    ) AS "plates moved",
+    count(*) FILTER (WHERE ${PLATE_MOVES}) AS "plates moved",
     (
       SELECT coalesce(sum(jsonb_array_length(lines) - jsonb_array_length(${UNPAID_LINES})), 0)
       FROM file_vehicles JOIN vehicles USING (serial) WHERE paid_years <> '{}'
@@ -51,8 +40,7 @@ const COUNT_CHANGES = `
 
 const LOCK_VEHICLES = `
   SELECT FROM vehicles
-  WHERE id = ANY(ARRAY(SELECT id FROM changes WHERE batch = $1))
-    OR plate = ANY(ARRAY(SELECT plate FROM changes WHERE batch = $1))
+  WHERE id = ANY(ARRAY(SELECT unnest(ARRAY[id, plate_holder_id]) FROM changes WHERE batch = $1))
   ORDER BY id
   FOR UPDATE`;
 
@@ -61,8 +49,7 @@ const FIND_CHANGED_DEBTS = `
 
 const FREE_MOVED_PLATES = `
   UPDATE vehicles SET plate = NULL
-  FROM changes
-  WHERE batch = $1 AND vehicles.plate = changes.plate AND vehicles.serial <> changes.serial`;
+  WHERE plate IN (SELECT plate FROM changes WHERE batch = $1 AND ${PLATE_MOVES})`;
 
 const UPDATE_VEHICLES = `
   UPDATE vehicles
@@ -91,7 +78,6 @@ async function applyBatch(
 export async function applyDebts(run: ImportRun): Promise<Counts> {
   const {connection, clock, dryRun, onProgress} = run;
   onProgress('Comparing the file with the registry');
-  await connection.query(GROUP_VEHICLES);
   await connection.query(FIND_CHANGES);
   const counts = onlyRow(await connection.query<Counts>(COUNT_CHANGES));
   if (!dryRun) {

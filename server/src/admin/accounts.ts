@@ -6,7 +6,9 @@ import {
 } from '@al-corriente/contract';
 import {hash} from '@node-rs/argon2';
 import type {z} from 'zod';
-import type {Database} from '../database';
+import {inTransaction, type Database, type Queryable} from '../database';
+import {forgetAttempts} from '../staff/attempts';
+import {endTokensOf} from '../staff/tokens';
 
 const newStaffSchema = staffUserSchema
   .pick({username: true, name: true, centreId: true})
@@ -58,4 +60,64 @@ export async function addStaff(db: Database, staff: NewStaff): Promise<void> {
   if (added.rowCount === 0) {
     throw new Error(`There is already an account "${username}".`);
   }
+}
+
+interface StaffAccount {
+  id: string;
+  username: string;
+  disabled: boolean;
+}
+
+async function requireStaff(
+  db: Queryable,
+  typedName: string,
+): Promise<StaffAccount> {
+  const {username} = checked(newStaffSchema.pick({username: true}), {
+    username: typedName,
+  });
+  const {rows} = await db.query<StaffAccount>(
+    'SELECT id, username, disabled FROM staff WHERE username = $1',
+    [username],
+  );
+  if (!rows[0]) {
+    throw new Error(`There is no account "${username}".`);
+  }
+  return rows[0];
+}
+
+/** Also signs the account out everywhere and lifts its lock. */
+export async function changePassword(
+  db: Database,
+  typedName: string,
+  typedPassword: string,
+): Promise<void> {
+  const {id, username, disabled} = await requireStaff(db, typedName);
+  if (disabled) {
+    throw new Error(
+      `The account "${username}" is disabled. Add a new one with "staff add".`,
+    );
+  }
+  const {password} = checked(newStaffSchema.pick({password: true}), {
+    password: typedPassword,
+  });
+  const passwordHash = await hash(password);
+  await inTransaction(db, async tx => {
+    await tx.query('UPDATE staff SET password_hash = $2 WHERE id = $1', [
+      id,
+      passwordHash,
+    ]);
+    await endTokensOf(tx, id);
+    await forgetAttempts(tx, username);
+  });
+}
+
+export async function disableStaff(
+  db: Database,
+  typedName: string,
+): Promise<void> {
+  const {id} = await requireStaff(db, typedName);
+  await inTransaction(db, async tx => {
+    await tx.query('UPDATE staff SET disabled = true WHERE id = $1', [id]);
+    await endTokensOf(tx, id);
+  });
 }

@@ -1,20 +1,20 @@
 import type {Command} from 'commander';
-import {loadEnvironment, readSettings, toolSettingsSchema} from '../settings';
-import {addCentre, addStaff} from './accounts';
+import {addCentre, addStaff, changePassword, disableStaff} from './accounts';
 import {askPassword} from './askPassword';
 import {migrate} from './migrate';
-import {withToolServices} from './toolServices';
+import {withDatabase, withToolServices} from './toolServices';
 
 export function addSetupCommands(program: Command): void {
   program
     .command('migrate')
     .description('bring the database up to date')
-    .action(async () => {
-      const settings = readSettings(toolSettingsSchema, loadEnvironment());
-      const applied = await migrate(settings.DATABASE_URL);
-      applied.forEach(name => console.log(`Applied ${name}.`));
-      console.log('The database is up to date.');
-    });
+    .action(() =>
+      withDatabase(async (_db, settings) => {
+        const applied = await migrate(settings.DATABASE_URL);
+        applied.forEach(name => console.log(`Applied ${name}.`));
+        console.log('The database is up to date.');
+      }),
+    );
 
   program
     .command('centre')
@@ -48,6 +48,30 @@ export function addSetupCommands(program: Command): void {
           password: await askPassword(),
         });
         console.log(`Added the account "${username}".`);
+      }),
+    );
+
+  staff
+    .command('password')
+    .description(
+      'set a new password from a hidden prompt or standard input; it signs the account out and lifts a lock',
+    )
+    .argument('<username>')
+    .action((username: string) =>
+      withToolServices(async ({db}) => {
+        await changePassword(db, username, await askPassword());
+        console.log(`Changed the password of "${username}".`);
+      }),
+    );
+
+  staff
+    .command('disable')
+    .description('close an account for good, and sign it out')
+    .argument('<username>')
+    .action((username: string) =>
+      withToolServices(async ({db}) => {
+        await disableStaff(db, username);
+        console.log(`Disabled the account "${username}".`);
       }),
     );
 }

@@ -13,7 +13,7 @@ import {Button} from './Button';
 import {Card} from './Card';
 
 interface Dialog extends Question {
-  resolve(isYes: boolean): void;
+  answer(isYes: boolean): void;
 }
 
 /** Shows the questions that screens ask, one after another. */
@@ -21,17 +21,19 @@ export function DialogHost({children}: PropsWithChildren): ReactNode {
   const colors = useColors();
   const [[dialog], setDialogs] = useState<Dialog[]>([]);
   const ask = useCallback<Ask>(
-    question =>
-      new Promise(resolve =>
-        setDialogs(waiting => [...waiting, {...question, resolve}]),
-      ),
+    (question, withdrawal) =>
+      new Promise(resolve => {
+        function answer(isYes: boolean): void {
+          setDialogs(waiting =>
+            waiting.filter(other => other.answer !== answer),
+          );
+          resolve(isYes);
+        }
+        withdrawal?.addEventListener('abort', () => answer(false));
+        setDialogs(waiting => [...waiting, {...question, answer}]);
+      }),
     [],
   );
-
-  function answer(isYes: boolean): void {
-    setDialogs(waiting => waiting.filter(other => other !== dialog));
-    dialog?.resolve(isYes);
-  }
 
   return (
     <DialogContext value={ask}>
@@ -41,7 +43,7 @@ export function DialogHost({children}: PropsWithChildren): ReactNode {
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          onRequestClose={() => answer(false)}>
+          onRequestClose={() => dialog.answer(false)}>
           <ScrollView
             style={{backgroundColor: colors.scrim}}
             contentContainerStyle={styles.scrim}>
@@ -53,13 +55,13 @@ export function DialogHost({children}: PropsWithChildren): ReactNode {
               <Button
                 kind={dialog.isDestructive ? 'danger' : 'primary'}
                 label={dialog.yes}
-                onPress={() => answer(true)}
+                onPress={() => dialog.answer(true)}
               />
               {dialog.no !== undefined && (
                 <Button
                   kind="secondary"
                   label={dialog.no}
-                  onPress={() => answer(false)}
+                  onPress={() => dialog.answer(false)}
                 />
               )}
             </Card>

@@ -12,7 +12,7 @@ interface Section<Row> {
 interface Props<Row> extends ScreenProps {
   /** Those with no rows are left out. */
   sections: Section<Row>[];
-  renderRow(row: Row): ReactElement;
+  renderRow(row: Row, position: number): ReactElement;
   empty: ReactElement | false;
 }
 
@@ -43,8 +43,8 @@ export function ListScreen<Row extends {id: string}>({
           .filter(section => section.data.length > 0)
           .map(section => ({...section, key: section.title}))}
         keyExtractor={row => row.id}
-        renderItem={({item}) => (
-          <View style={styles.row}>{renderRow(item)}</View>
+        renderItem={({item, index}) => (
+          <View style={styles.row}>{renderRow(item, index)}</View>
         )}
         renderSectionHeader={renderTitle}
         stickySectionHeadersEnabled={false}

@@ -9,8 +9,11 @@ export interface Question {
   isDestructive?: boolean;
 }
 
-/** Shows a dialog, and answers true for `yes`. */
-export type Ask = (question: Question) => Promise<boolean>;
+/** Shows a dialog, and answers true for `yes`. Aborting `withdrawal` closes it as a no. */
+export type Ask = (
+  question: Question,
+  withdrawal?: AbortSignal,
+) => Promise<boolean>;
 
 export const [DialogContext, useAsk] =
   createRequiredContext<Ask>('DialogContext');

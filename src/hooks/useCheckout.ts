@@ -1,7 +1,11 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {useAppDispatch} from '../redux/hooks';
-import {askAboutPayment, startPayment} from '../redux/paymentThunks';
+import {
+  askAboutPayment,
+  finishPayment,
+  startPayment,
+} from '../redux/paymentThunks';
 import {toFailure} from '../service/failures';
 import type {Channel, Charge} from '../types/payments';
 import type {PaymentParams} from '../types/routes';
@@ -98,9 +102,16 @@ export function useCheckout(
   useOnMount(() => attempt.paymentId ?? start(attempt.key));
   useRepeat(isOpen ? attempt.intent : null, POLL_PAUSE_MS, checkNow);
 
+  const {payment: answer} = attempt;
+  useEffect(() => {
+    if (answer && answer.status !== 'CREATED') {
+      dispatch(finishPayment(answer));
+    }
+  }, [dispatch, answer]);
+
   return {
     step,
-    charge: attempt.payment ?? charge,
+    charge: answer ?? charge,
     checkNow,
     // A payment that may exist keeps its key; one that is closed needs a new one.
     retry: () => start(attempt.paymentId ? uuid() : attempt.key),

@@ -1,48 +1,49 @@
 import type {Payment} from '@al-corriente/contract';
 import {useNavigationState} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {selectOpenPayments} from '../redux/openPaymentsSlice';
-import {askAboutPayment} from '../redux/paymentThunks';
+import {askAboutPayment, finishPayment} from '../redux/paymentThunks';
 import {useRepeat} from './useRepeat';
 
 const POLL_PAUSE_MS = 10_000;
 
-/** Keeps asking about the payments that this phone left open, and reports each one's end once. */
+/** Keeps asking about the payments that this phone left open, and has each one's result shown. */
 export function usePaymentRecovery(
-  onClosed?: (payment: Payment) => void,
+  showResult: (payment: Payment) => void,
 ): void {
   const dispatch = useAppDispatch();
   const openPayments = useAppSelector(selectOpenPayments);
   // The checkout screen asks for itself, and must not be interrupted.
-  const isEnabled = useNavigationState(({routes}) =>
-    routes.every(
-      ({name}) => name !== 'CardPayment' && name !== 'CounterPayment',
+  const isInCheckout = useNavigationState(({routes}) =>
+    routes.some(
+      ({name}) => name === 'CardPayment' || name === 'CounterPayment',
     ),
   );
-  // Two questions about one payment can be under way at once.
-  const reportedIds = useRef(new Set<string>());
-  // An answer can arrive after the checkout screen has taken the payment over.
-  const mayReport = useRef(isEnabled);
-  useEffect(() => {
-    mayReport.current = isEnabled;
-  }, [isEnabled]);
+  const [result, setResult] = useState<Payment>();
 
-  async function recover(id: string): Promise<void> {
-    const payment = await dispatch(askAboutPayment(id));
-    if (
-      payment.status !== 'CREATED' &&
-      mayReport.current &&
-      !reportedIds.current.has(id)
-    ) {
-      reportedIds.current.add(id);
-      onClosed?.(payment);
-    }
-  }
-
+  // One result a round, so that a second one does not cover the first.
   useRepeat(
-    isEnabled && openPayments.length > 0 ? 'open payments' : null,
+    openPayments.length > 0 && !isInCheckout ? 'open payments' : null,
     POLL_PAUSE_MS,
-    () => Promise.allSettled(openPayments.map(({id}) => recover(id))),
+    async () => {
+      const answers = await Promise.all(
+        openPayments.map(({id}) =>
+          dispatch(askAboutPayment(id)).catch(() => undefined),
+        ),
+      );
+      setResult(
+        answers.find(payment => payment && payment.status !== 'CREATED'),
+      );
+    },
   );
+
+  const finish = useEffectEvent((payment: Payment) => {
+    // The checkout screen may have taken over while the answer was on its way.
+    if (!isInCheckout && openPayments.some(({id}) => id === payment.id)) {
+      dispatch(finishPayment(payment));
+      showResult(payment);
+    }
+  });
+  useEffect(() => result && finish(result), [result]);
 }

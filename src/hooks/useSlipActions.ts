@@ -85,7 +85,7 @@ export function useSlipActions(slip: Slip): SlipActions {
     const isSure = await ask({
       title: t(`slips.deleting.${slip.kind}.title`),
       message: t(`slips.deleting.${slip.kind}.message`),
-      yes: t('slips.delete'),
+      yes: t('slips.confirmDelete'),
       no: t('slips.keep'),
       isDestructive: true,
     });

@@ -8,25 +8,7 @@ import type {Thunk} from './rootReducer';
 import {saveNow} from './saveNow';
 import {slipKept} from './slipsSlice';
 
-// Each of these answers with the payment as the server has it, or rejects with a Failure.
-
-/** A citizen's approved payment is forgotten only once its receipt is safely stored. */
-function recordResult(payment: Payment): Thunk<Payment> {
-  return async dispatch => {
-    const approved = asApproved(payment);
-    let isFinished = payment.status !== 'CREATED';
-    if (approved && payment.channel === 'CITIZEN') {
-      dispatch(slipKept(receiptOf(approved)));
-      isFinished = await dispatch(saveNow('slips'));
-    }
-    if (isFinished) {
-      dispatch(paymentClosed(payment.id));
-    }
-    return payment;
-  };
-}
-
-/** The payment is on the phone before its checkout opens, so a restart can ask about it. */
+/** The payment is on the phone before its checkout opens, so a restart can ask about it. Rejects with a Failure. */
 export function startPayment(request: NewPayment): Thunk<Payment> {
   return async dispatch => {
     const payment = await dispatch(
@@ -40,25 +22,42 @@ export function startPayment(request: NewPayment): Thunk<Payment> {
       }),
     );
     await dispatch(saveNow('openPayments'));
-    return dispatch(recordResult(payment));
+    return payment;
   };
 }
 
+/** Rejects with a Failure. */
 export function askAboutPayment(
   id: string,
   call: 'readPayment' | 'cancelPayment' = 'readPayment',
 ): Thunk<Payment> {
   return async dispatch => {
     try {
-      const payment = await dispatch(
+      return await dispatch(
         citizenApi.endpoints[call].initiate(id, {track: false}),
       ).unwrap();
-      return await dispatch(recordResult(payment));
     } catch (error) {
       if (toFailure(error).code === 'PAYMENT_NOT_FOUND') {
         dispatch(paymentClosed(id));
       }
       throw error;
     }
+  };
+}
+
+/**
+ * Only whoever shows a closed payment's result calls this, so no result goes unseen.
+ * A citizen's approved payment is forgotten only once its receipt is safely stored.
+ */
+export function finishPayment(payment: Payment): Thunk {
+  return async dispatch => {
+    const approved = asApproved(payment);
+    if (approved && payment.channel === 'CITIZEN') {
+      dispatch(slipKept(receiptOf(approved)));
+      if (!(await dispatch(saveNow('slips')))) {
+        return;
+      }
+    }
+    dispatch(paymentClosed(payment.id));
   };
 }

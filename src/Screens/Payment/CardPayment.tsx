@@ -1,11 +1,11 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OfflineBanner} from '../../Components/OfflineBanner';
 import {Screen} from '../../Components/Screen';
 import {ScreenFrame} from '../../Components/ScreenFrame';
-import {useAsk} from '../../context/DialogContext';
 import {useNotify} from '../../context/ToastContext';
+import {useAskBeforeLeaving} from '../../hooks/useAskBeforeLeaving';
 import {useCheckout} from '../../hooks/useCheckout';
 import {describeCharge} from '../../lib/payments';
 import type {ApprovedPayment, Channel} from '../../types/payments';
@@ -29,24 +29,22 @@ export function CardPayment({
 }: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const ask = useAsk();
   const notify = useNotify();
   const checkout = useCheckout(channel, params);
   const {step} = checkout;
 
   // Leaving goes through the server, whose answer may be that the card was charged.
-  usePreventRemove(step.name === 'paying', async () => {
-    const isSure = await ask({
+  useAskBeforeLeaving(
+    step.name === 'paying',
+    {
       title: t('payment.leaving.title'),
       message: t('payment.leaving.message'),
       yes: t('payment.cancel'),
       no: t('payment.leaving.stay'),
       isDestructive: true,
-    });
-    if (isSure) {
-      checkout.setIntent('cancelling');
-    }
-  });
+    },
+    () => checkout.setIntent('cancelling'),
+  );
 
   const leaveIfEnded = useEffectEvent(() => {
     if (step.name === 'approved') {

@@ -6,7 +6,9 @@ import {SideBySide} from '../../Components/SideBySide';
 import {Tile} from '../../Components/Tile';
 import {WideTile} from '../../Components/WideTile';
 import {useShift} from '../../context/ShiftContext';
+import {useNotify} from '../../context/ToastContext';
 import {usePaymentRecovery} from '../../hooks/usePaymentRecovery';
+import {chargeName} from '../../lib/payments';
 import {useAppDispatch} from '../../redux/hooks';
 import {signOut} from '../../redux/sessionThunks';
 import type {StaffScreenProps} from '../../types/routes';
@@ -19,7 +21,20 @@ export function InternalHomeScreen({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {user, centre} = useShift();
-  usePaymentRecovery();
+  const notify = useNotify();
+
+  // This screen stays mounted under the others, so the clerk hears of a late result wherever they are.
+  usePaymentRecovery(payment =>
+    notify(
+      'info',
+      t(
+        payment.status === 'APPROVED'
+          ? 'counter.approvedLater'
+          : 'counter.closedLater',
+        {name: chargeName(payment)},
+      ),
+    ),
+  );
 
   return (
     <HomeLayout

@@ -50,7 +50,8 @@ export function TurnsScreen({
             [],
         },
       ]}
-      renderRow={turn => <TurnRow turn={turn} />}
+      // A row that moves up is mounted afresh, so the second tap of a double tap misses its buttons.
+      renderRow={(turn, position) => <TurnRow key={position} turn={turn} />}
       empty={
         turns ? (
           <Outcome

@@ -23,7 +23,10 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        './dev/testing/app/reactNativeVersion.js',
+      ],
       transformIgnorePatterns: [
         `node_modules/(?!(${shippedAsModules.join('|')})/)`,
       ],

@@ -68,6 +68,14 @@ export class AppDriver {
     await this.tap('Look up');
   }
 
+  /** From Home. */
+  async openBankSlip(vehicle = sampleVehicle) {
+    await this.tap('Vehicle Tax');
+    await this.lookUp(vehicle);
+    await this.tap('Pay at bank');
+    await expect(this.text('Bank payment slip')).toBeVisible();
+  }
+
   get checkout() {
     return this.page.frameLocator('iframe[title=Checkout]');
   }

@@ -4,7 +4,7 @@ import type {Paper} from '../../src/device/Device';
 const ROLL_DPI = 203;
 const CSS_DPI = 96;
 
-async function onRoll<Result>(
+export async function onRoll<Result>(
   browser: Browser,
   paper: Paper,
   read: (page: Page) => Promise<Result>,
@@ -43,15 +43,4 @@ export async function countPages(browser: Browser, paper: Paper) {
   };
   const pdf = await onRoll(browser, paper, page => page.pdf(size));
   return pdf.toString('latin1').match(/\/Type \/Page\b/g)!.length;
-}
-
-/** The texts that reach outside the roll's printable width. */
-export function findOverflow(browser: Browser, paper: Paper) {
-  return onRoll(browser, paper, page =>
-    page.$$eval('body *', elements =>
-      elements
-        .filter(element => element.scrollWidth > element.clientWidth + 1)
-        .map(element => element.textContent),
-    ),
-  );
 }

@@ -164,3 +164,27 @@ test.describe('a declined card', () => {
     await expect(app.text('Mastercard ending in 4444')).toBeVisible();
   });
 });
+
+test('a double tap does not press the button that takes its place', async ({
+  app,
+}) => {
+  await app.lookUp();
+
+  await app.button('Print bank ticket').dblclick();
+
+  await expect(app.text('Sent to the printer')).toBeVisible();
+  expect((await app.outputs()).printed).toHaveLength(1);
+});
+
+test('a ticket that the bank settles clears the debt', async ({
+  app,
+  backend,
+}) => {
+  const {reference} = (await backend.citizen.lookUp()).body;
+  await backend.citizen.post('/dev/settlements', {reference});
+
+  await app.lookUp();
+
+  await expect(app.text('No debt')).toBeVisible();
+  await expect(app.text('Banco del Centro')).toBeVisible();
+});

@@ -1,14 +1,22 @@
 import {expect, type Page} from '@playwright/test';
+import type {TFunction} from 'i18next';
 import type {Conditions} from '../../dev/device/StandInPhone';
 import {testCards, type TestCard} from '../../dev/processor/testCards';
 import {sampleCentres, sampleClerks} from '../../dev/samples/accounts';
 import {sampleVehicle} from '../../dev/testing/apiClient';
+import {createI18n} from '../../src/i18n/createI18n';
 
-/** Uses the English preview as a person would. */
+/** Uses the preview as a person would. */
 export class AppDriver {
   taps = 0;
+  readonly t: TFunction;
 
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    language = 'en',
+  ) {
+    this.t = createI18n(language).t;
+  }
 
   /** Matches the start of the name, since a tile's name goes on with its description. */
   button(name: string) {
@@ -40,40 +48,42 @@ export class AppDriver {
 
   async typeCredentials({centreId, username, password} = sampleClerks.north1) {
     await this.pick(
-      'Centre',
+      this.t('staff.centre'),
       Object.values(sampleCentres).find(centre => centre.id === centreId)!.name,
     );
-    await this.field('Username').fill(username);
-    await this.field('Password').fill(password);
+    await this.field(this.t('staff.username')).fill(username);
+    await this.field(this.t('staff.password')).fill(password);
   }
 
   /** From Staff Sign-in. */
   async submitSignIn(clerk = sampleClerks.north1) {
     await this.typeCredentials(clerk);
-    await this.tap('Sign in');
-    await expect(this.text(`Signed in as ${clerk.name}`)).toBeVisible();
+    await this.tap(this.t('staff.signIn'));
+    await expect(
+      this.text(this.t('staff.signedInAs', {name: clerk.name})),
+    ).toBeVisible();
   }
 
   /** From Home. */
   async signIn(clerk = sampleClerks.north1) {
-    await this.tap('Staff access');
+    await this.tap(this.t('staff.access'));
     await this.submitSignIn(clerk);
   }
 
   /** Also starts the count of taps afresh. */
   async lookUp({plate, serialLast5} = sampleVehicle) {
-    await this.field('Plate').fill(plate);
-    await this.field('Last 5 characters of the serial').fill(serialLast5);
+    await this.field(this.t('labels.plate')).fill(plate);
+    await this.field(this.t('lookup.serialEnding')).fill(serialLast5);
     this.taps = 0;
-    await this.tap('Look up');
+    await this.tap(this.t('lookup.submit'));
   }
 
   /** From Home. */
   async openBankSlip(vehicle = sampleVehicle) {
-    await this.tap('Vehicle Tax');
+    await this.tap(this.t('lookup.title'));
     await this.lookUp(vehicle);
-    await this.tap('Pay at bank');
-    await expect(this.text('Bank payment slip')).toBeVisible();
+    await this.tap(this.t('debt.payAtBank'));
+    await expect(this.text(this.t('slips.bankSlip.heading'))).toBeVisible();
   }
 
   get checkout() {

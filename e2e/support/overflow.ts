@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-/** The texts in view that stick out sideways from any box around them. */
+/** The texts in front that stick out sideways from their own box or from any around it. */
 export function findOverflow(page: Page) {
   return page.$$eval('body *:not([aria-hidden=true] *)', elements =>
     elements
@@ -10,9 +10,7 @@ export function findOverflow(page: Page) {
         ),
       )
       .filter(element => {
-        const contents = new Range();
-        contents.selectNodeContents(element);
-        const text = contents.getBoundingClientRect();
+        const text = element.getBoundingClientRect();
         for (
           let box = element.parentElement;
           box && text.width > 0;
@@ -23,7 +21,10 @@ export function findOverflow(page: Page) {
             return true;
           }
         }
-        return false;
+        return (
+          element instanceof HTMLElement &&
+          element.scrollWidth > element.clientWidth + 1
+        );
       })
       .map(element => element.textContent),
   );

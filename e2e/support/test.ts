@@ -35,7 +35,7 @@ export const test = base.extend<Fixtures>({
     await server.close();
   },
 
-  async app({page, previewUrl}, provide) {
+  async app({page, previewUrl, locale}, provide) {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {
@@ -48,7 +48,7 @@ export const test = base.extend<Fixtures>({
       }
     });
     await page.goto(previewUrl);
-    await provide(new AppDriver(page));
+    await provide(new AppDriver(page, locale!.slice(0, 2)));
     expect(errors).toEqual([]);
   },
 });

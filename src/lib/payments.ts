@@ -1,8 +1,10 @@
 import type {CardBrand, Payment, VehicleDebt} from '@al-corriente/contract';
 import type {ApprovedPayment, Charge, PayableDebt} from '../types/payments';
 import {formatTotal} from './money';
+import {wrapText} from './wrapText';
 
 export const VEHICLE_TAX_CONCEPT = 'Tenencia y refrendo';
+const NAME_MAX_LENGTH = 40;
 
 export const cardBrandNames: Record<CardBrand, string> = {
   VISA: 'Visa',
@@ -36,9 +38,10 @@ export function chargeOf({
   return {reference, amountCents, concept, plate};
 }
 
-/** A vehicle goes by its plate, and a fee by its concept. */
-export function chargeName(charge: Charge): string {
-  return charge.plate ?? charge.concept;
+/** A vehicle goes by its plate, and a fee by the start of its concept. */
+export function chargeName({plate, concept}: Charge): string {
+  const [start = '', ...rest] = wrapText(plate ?? concept, NAME_MAX_LENGTH);
+  return rest.length > 0 ? `${start}…` : start;
 }
 
 /** ABC1234 · $2,359.50 MXN */

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNextTaxpayer} from '../../hooks/useNextTaxpayer';
-import {chargeOfDebt, isPayable} from '../../lib/payments';
+import {isPayable} from '../../lib/payments';
 import type {StaffScreenProps} from '../../types/routes';
 import {DebtToPay} from '../VehicleTax/DebtToPay';
 import {NoDebt} from '../VehicleTax/NoDebt';
@@ -23,14 +23,8 @@ export function CounterDebtScreen({
     <DebtToPay
       {...header}
       debt={debt}
-      byCard={{
-        label: t('counter.cardPayment'),
-        onPress: () =>
-          navigation.navigate('CounterPayment', {
-            charge: chargeOfDebt(debt),
-            debt,
-          }),
-      }}
+      cardLabel={t('counter.cardPayment')}
+      onCard={params => navigation.navigate('CounterPayment', params)}
       atBank={{
         label: t('counter.printTicket'),
         icon: 'printer-outline',

@@ -102,6 +102,14 @@ it('recovers the same order on Retry after a lost reply', async () => {
   expect(backend.processor.ledger.all()).toHaveLength(1);
 });
 
+it('says that nothing was charged when the checkout could not open', async () => {
+  backend.faults.next('POST /payments', 'refuse');
+
+  await tap('Pay by card');
+
+  expect(await screen.findByText('Nothing was charged')).toBeOnTheScreen();
+});
+
 it('offers the bank while the processor is down', async () => {
   backend.processor.faults.set(() => 'refuse');
   await tap('Pay by card');

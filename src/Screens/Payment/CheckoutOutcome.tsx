@@ -44,8 +44,10 @@ export function CheckoutOutcome({
         <Outcome
           tone="warning"
           icon="alert-outline"
-          {...wordsFor(step.failure)}
-        />
+          {...wordsFor(step.failure)}>
+          {step.failure.code !== 'PAYMENT_IN_PROGRESS' &&
+            nothingCharged(t('payment.notOpened'))}
+        </Outcome>
       );
     case 'unfinished':
       return (

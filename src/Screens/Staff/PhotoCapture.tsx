@@ -36,6 +36,9 @@ export function PhotoCapture({
   const {photoUri, problem} = capture;
 
   function renderActions(): ReactNode {
+    if (access === 'absent') {
+      return null;
+    }
     if (access === 'denied') {
       return (
         <Button
@@ -50,7 +53,7 @@ export function PhotoCapture({
         <Button
           icon="camera-outline"
           label={t('capture.takePhoto')}
-          disabled={access !== 'granted'}
+          disabled={access === null}
           onPress={capture.take}
         />
       );

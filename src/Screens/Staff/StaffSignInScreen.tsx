@@ -1,7 +1,7 @@
 import type {Centre} from '@al-corriente/contract';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
+import {StyleSheet, type TextInput} from 'react-native';
 import {AppText} from '../../Components/AppText';
 import {BrandMark} from '../../Components/BrandMark';
 import {Button} from '../../Components/Button';
@@ -13,6 +13,7 @@ import {OfflineBanner} from '../../Components/OfflineBanner';
 import {PasswordField} from '../../Components/PasswordField';
 import {Picker} from '../../Components/Picker';
 import {Screen} from '../../Components/Screen';
+import {space} from '../../constants/theme';
 import {useIsOnline} from '../../hooks/usePhoneState';
 import {useSubmit} from '../../hooks/useSubmit';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -79,7 +80,11 @@ export function StaffSignInScreen(): ReactNode {
       }>
       <Centred>
         <BrandMark size={64} />
-        <AppText role="heading" variant="headline" centred>
+        <AppText
+          role="heading"
+          variant="headline"
+          centred
+          style={styles.heading}>
           {t('staff.internalServices')}
         </AppText>
         <AppText color="muted" centred>
@@ -131,3 +136,7 @@ export function StaffSignInScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {marginTop: space.tiny},
+});

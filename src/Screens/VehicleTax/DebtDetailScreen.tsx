@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {chargeOfDebt, isPayable} from '../../lib/payments';
+import {isPayable} from '../../lib/payments';
 import {useAppDispatch} from '../../redux/hooks';
 import {keepBankSlip} from '../../redux/slipThunks';
 import type {CitizenScreenProps} from '../../types/routes';
@@ -31,14 +31,8 @@ export function DebtDetailScreen({
     <DebtToPay
       title={t('debt.title')}
       debt={debt}
-      byCard={{
-        label: t('debt.payByCard'),
-        onPress: () =>
-          navigation.navigate('CardPayment', {
-            charge: chargeOfDebt(debt),
-            debt,
-          }),
-      }}
+      cardLabel={t('debt.payByCard')}
+      onCard={params => navigation.navigate('CardPayment', params)}
       atBank={{
         label: t('debt.payAtBank'),
         icon: 'bank-outline',

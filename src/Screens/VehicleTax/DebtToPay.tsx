@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../Components/Button';
@@ -6,27 +5,40 @@ import {Notice} from '../../Components/Notice';
 import {OfflineBanner} from '../../Components/OfflineBanner';
 import {Screen} from '../../Components/Screen';
 import type {ScreenHeaderProps} from '../../Components/ScreenHeader';
-import {useOpenPayment} from '../../hooks/useOpenPayment';
+import {usePaymentToCheck} from '../../hooks/usePaymentToCheck';
 import {useIsOnline} from '../../hooks/usePhoneState';
+import {chargeOfDebt} from '../../lib/payments';
 import type {Action} from '../../types/actions';
 import type {PayableDebt} from '../../types/payments';
+import type {PaymentParams} from '../../types/routes';
 import {AmountDue} from './AmountDue';
 import {DebtLines} from './DebtLines';
 import {VehicleCard} from './VehicleCard';
 
 interface Props extends ScreenHeaderProps {
   debt: PayableDebt;
-  byCard: Action;
+  cardLabel: string;
+  onCard(params: PaymentParams): void;
   atBank: Action;
 }
 
 /** The debt view of citizens and of the counter. */
-export function DebtToPay({debt, byCard, atBank, ...header}: Props): ReactNode {
+export function DebtToPay({
+  debt,
+  cardLabel,
+  onCard,
+  atBank,
+  ...header
+}: Props): ReactNode {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
   // No second way to pay is offered while a card payment of this debt may still go through.
-  const hasOpenPayment = useOpenPayment(debt) !== undefined && isFocused;
+  const paymentId = usePaymentToCheck(debt);
+  const hasOpenPayment = paymentId !== undefined;
+
+  function openCardPayment(): void {
+    onCard({charge: chargeOfDebt(debt), debt, paymentId});
+  }
 
   const waysToPay = (
     <>
@@ -34,7 +46,8 @@ export function DebtToPay({debt, byCard, atBank, ...header}: Props): ReactNode {
         haptic
         icon="credit-card-outline"
         disabled={!isOnline}
-        {...byCard}
+        label={cardLabel}
+        onPress={openCardPayment}
       />
       <Button haptic kind="secondary" {...atBank} />
     </>
@@ -43,7 +56,7 @@ export function DebtToPay({debt, byCard, atBank, ...header}: Props): ReactNode {
     <Button
       icon="timer-sand"
       label={t('payment.open.review')}
-      onPress={byCard.onPress}
+      onPress={openCardPayment}
     />
   );
 

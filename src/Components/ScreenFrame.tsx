@@ -24,6 +24,8 @@ export function ScreenFrame({
     // On both platforms: Android 15 draws edge to edge and no longer resizes for the keyboard.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room kept for it is given back.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, {backgroundColor, paddingTop: insets.top}]}>
       <ScreenHeader {...header} />
       <View style={styles.fill}>{children}</View>

@@ -3,8 +3,9 @@ import type {ReactNode} from 'react';
 import {DialogHost} from '../Components/DialogHost';
 import {ShiftContext} from '../context/ShiftContext';
 import {useColors} from '../context/ThemeContext';
-import {useAppSelector} from '../redux/hooks';
+import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {selectIsLaunched} from '../redux/phoneSlice';
+import {recordTouch} from '../redux/sessionThunks';
 import {selectSessionEnding, selectShift} from '../redux/staffSlice';
 import {LaunchScreen} from '../Screens/Home/LaunchScreen';
 import {CitizenStack} from './CitizenStack';
@@ -15,6 +16,7 @@ const atSignIn = {index: 1, routes: [{name: 'Home'}, {name: 'StaffSignIn'}]};
 
 /** Signing in or out swaps the whole stack and its dialogs, so Back never crosses from one to the other. */
 export function AppNavigation(): ReactNode {
+  const dispatch = useAppDispatch();
   const isLaunched = useAppSelector(selectIsLaunched);
   const shift = useAppSelector(selectShift);
   const hasSessionEnded = useAppSelector(selectSessionEnding) !== null;
@@ -41,7 +43,10 @@ export function AppNavigation(): ReactNode {
     <ShiftContext value={shift}>
       <IdleGuard>
         <DialogHost>
-          <NavigationContainer theme={theme}>
+          <NavigationContainer
+            theme={theme}
+            // A screen reader presses without touching, so moving between screens counts as a touch.
+            onStateChange={() => dispatch(recordTouch())}>
             <StaffStack />
           </NavigationContainer>
         </DialogHost>

@@ -72,7 +72,7 @@ export interface SharedFile {
 }
 
 export interface Sharing {
-  /** Closing the share sheet is no error. */
+  /** A temporary file is used up; a kept one stays. Closing the share sheet is no error. */
   share(file: SharedFile): Promise<void>;
 }
 

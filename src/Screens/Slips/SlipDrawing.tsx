@@ -43,12 +43,11 @@ function inWords(part: SlipPart): string[] {
 /** A slip or a receipt, dark on white in both themes. What is on screen is what gets saved. */
 export function SlipDrawing({ref, title, parts}: Props): ReactNode {
   const colors = useColors();
-  const shownWidth =
-    Math.floor(useWindowDimensions().width) - 2 * (space.margin + BORDER);
-  const size = sizeSlip(shownWidth, PixelRatio.get());
+  const availableWidth = useWindowDimensions().width - 2 * space.margin;
+  const size = sizeSlip(availableWidth, PixelRatio.get());
   const {placed, height: heightInUnits} = stackParts(parts);
   const height = Math.floor((size.width * heightInUnits) / SLIP_WIDTH);
-  const scale = shownWidth / size.width;
+  const scale = Math.min(1, availableWidth / size.width);
 
   return (
     <View
@@ -57,7 +56,11 @@ export function SlipDrawing({ref, title, parts}: Props): ReactNode {
       aria-label={[title, ...parts.flatMap(inWords)].join('. ')}
       style={[
         styles.frame,
-        {height: height * scale + 2 * BORDER, borderColor: colors.line},
+        {
+          width: size.width * scale + 2 * BORDER,
+          height: height * scale + 2 * BORDER,
+          borderColor: colors.line,
+        },
       ]}>
       <View style={[styles.fitted, {width: size.width, transform: [{scale}]}]}>
         {/* Android would otherwise flatten this view away, leaving nothing to capture. */}
@@ -97,7 +100,12 @@ export function SlipDrawing({ref, title, parts}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: {borderWidth: BORDER, borderRadius: radius.card, overflow: 'hidden'},
+  frame: {
+    alignSelf: 'center',
+    borderWidth: BORDER,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   fitted: {transformOrigin: 'top left'},
   paper: {backgroundColor: lightColors.card},
 });

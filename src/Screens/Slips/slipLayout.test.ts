@@ -11,7 +11,7 @@ const phones = [
 
 function inPixels(availableWidth: number, pixelRatio: number) {
   const {width, moduleWidth, barcodeX} = sizeSlip(availableWidth, pixelRatio);
-  const image = Math.round(width * pixelRatio);
+  const image = width * pixelRatio;
   return {
     image,
     module: (moduleWidth * image) / SLIP_WIDTH,

@@ -8,6 +8,8 @@ export const HEAD_HEIGHT = 60;
 export const LINE_HEIGHT = 20;
 
 const MIN_MODULE_PIXELS = 3;
+// Android's usual pixel ratios go in eighths, so a multiple of this is a whole number of pixels.
+const WIDTH_STEP = 8;
 
 export type SlipPart =
   | {kind: 'amount'; label: string; cents: number}
@@ -60,10 +62,13 @@ export interface SlipSize {
 }
 
 export function sizeSlip(availableWidth: number, pixelRatio: number): SlipSize {
-  const width = Math.max(
-    Math.floor(availableWidth),
-    Math.ceil((BARCODE_MODULES * MIN_MODULE_PIXELS) / pixelRatio),
-  );
+  const narrowest = (BARCODE_MODULES * MIN_MODULE_PIXELS) / pixelRatio;
+  const width =
+    WIDTH_STEP *
+    Math.max(
+      Math.floor(availableWidth / WIDTH_STEP),
+      Math.ceil(narrowest / WIDTH_STEP),
+    );
   const pixels = Math.round(width * pixelRatio);
   const modulePixels = Math.floor(pixels / BARCODE_MODULES);
   const unitsPerPixel = SLIP_WIDTH / pixels;

@@ -1,3 +1,6 @@
+import http, {type IncomingMessage} from 'node:http';
+import https from 'node:https';
+import {text} from 'node:stream/consumers';
 import {cardBrandSchema} from '@al-corriente/contract';
 import {z} from 'zod';
 import {
@@ -26,25 +29,28 @@ export function createHttpCardProcessor(
   baseUrl: string,
   key: string,
 ): CardProcessor {
+  // Unlike fetch, this follows no redirect, names the cause of a failure, and costs little CPU.
+  const {request} = new URL(baseUrl).protocol === 'https:' ? https : http;
+
   async function call(
     method: 'GET' | 'POST',
     path: string,
     order?: NewOrder,
   ): Promise<Order> {
+    const headers = {
+      authorization: `Bearer ${key}`,
+      ...(order && {'content-type': 'application/json'}),
+    };
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
     try {
-      const response = await fetch(baseUrl + path, {
-        method,
-        headers: {
-          authorization: `Bearer ${key}`,
-          ...(order && {'content-type': 'application/json'}),
-        },
-        body: order && JSON.stringify(order),
-        redirect: 'manual',
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      });
-      const body = await response.text();
-      if (response.status !== 200) {
-        throw new Error(`status ${response.status}`);
+      const response = await new Promise<IncomingMessage>((resolve, reject) =>
+        request(baseUrl + path, {method, headers, signal}, resolve)
+          .on('error', reject)
+          .end(order && JSON.stringify(order)),
+      );
+      const body = await text(response);
+      if (response.statusCode !== 200) {
+        throw new Error(`status ${response.statusCode}`);
       }
       return orderSchema.parse(JSON.parse(body));
     } catch (error) {

@@ -18,9 +18,25 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+function isProxyList(list: string): boolean {
+  return list
+    .split(',')
+    .map(entry => entry.trim())
+    .every(entry => proxy.safeParse(entry).success && !entry.endsWith('/0'));
+}
+
 const secureUrl = z
   .url({protocol: /^https?$/, abort: true})
   .refine(isHttpsOrLoopback, 'must be HTTPS unless it is loopback')
+  .regex(/^[^?#]+$/, 'must hold no ? or #')
   .transform(address => address.replace(/\/+$/, ''));
 
 const wholeNumber = z
@@ -50,12 +66,20 @@ export const toolSettingsSchema = z.object({
 export const serverSettingsSchema = toolSettingsSchema.extend({
   PUBLIC_URL: secureUrl,
   CARD_PROCESSOR_URL: secureUrl,
-  CARD_PROCESSOR_KEY: z.string().min(1),
+  CARD_PROCESSOR_KEY: z
+    .string()
+    .regex(/^[!-~]+$/, 'must be ASCII, with no spaces'),
   BANK_AGREEMENTS: json.pipe(z.array(bankAgreementSchema).min(1)),
   HOST: z.string().min(1).default('127.0.0.1'),
   // 0 takes any free port, which the log then names.
   PORT: wholeNumber.pipe(z.int().max(65535)).default(4000),
-  TRUST_PROXY: z.string().min(1).default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isProxyList,
+      'must list addresses, CIDR ranges or "loopback", with commas between',
+    )
+    .default('loopback'),
   RATE_LIMIT_PER_MINUTE: wholeNumber.pipe(z.int().positive()).default(300),
   SWEEP_SECONDS: z.coerce.number().positive().max(3600).default(30),
 });

@@ -16,10 +16,10 @@ export function apiClient(url: string, token?: string) {
   async function call(
     method: string,
     path: string,
-    body?: object,
+    body?: object | string,
     headers = {},
   ) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = typeof body === 'object' && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
       headers: {
@@ -41,8 +41,11 @@ export function apiClient(url: string, token?: string) {
   const channel = token ? '/staff' : '';
 
   return {
-    get: (path: string) => call('GET', path),
-    post: (path: string, body?: object, headers?: object) =>
+    token,
+    get: (path: string, headers?: object) =>
+      call('GET', path, undefined, headers),
+    /** A form or a string is sent as it is, and any other body as JSON. */
+    post: (path: string, body?: object | string, headers?: object) =>
       call('POST', path, body, headers),
     lookUp: (vehicle = sampleVehicle) =>
       call('POST', `${channel}/vehicle-debt`, vehicle),

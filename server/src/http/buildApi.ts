@@ -3,34 +3,26 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import {addFileRoutes} from '../files/routes';
-import {addReturnPages} from '../payments/returnPages';
-import {addPaymentRoutes} from '../payments/routes';
-import {addReferenceRoutes} from '../references/routes';
 import type {Services} from '../services';
 import {addClerkRecognition} from '../staff/access';
-import {addStaffRoutes} from '../staff/routes';
-import {addTurnRoutes} from '../turns/routes';
-import {addVehicleRoutes} from '../vehicles/routes';
+import {addRoutes} from './addRoutes';
 import type {Api} from './api';
 import {ApiError} from './ApiError';
-import {addRateLimit, addSecurityHeaders} from './guards';
-import {addHealthRoutes} from './healthRoutes';
+import {addRateLimit, setSecurityHeaders} from './guards';
 import {replyWithError} from './replyWithError';
 import {RequestLog} from './RequestLog';
 
 const JSON_MAX_BYTES = 16 * 1024;
 
-async function addRoutes(api: Api, services: Services): Promise<void> {
-  addHealthRoutes(api, services);
-  addVehicleRoutes(api, services);
-  addReferenceRoutes(api, services);
-  addPaymentRoutes(api, services);
-  addReturnPages(api);
-  addStaffRoutes(api, services);
-  addTurnRoutes(api, services);
-  // In a scope of its own, so that no other route accepts multipart bodies.
-  api.register(scope => addFileRoutes(scope, services));
+/** Many clients call every POST JSON, even one that has no body. */
+function acceptEmptyJson(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
 }
 
 export async function buildApi(services: Services): Promise<Api> {
@@ -41,9 +33,17 @@ export async function buildApi(services: Services): Promise<Api> {
     logController: new RequestLog(),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: JSON_MAX_BYTES,
-    frameworkErrors: replyWithError,
+    requestTimeout: 60_000,
+    // A request that has reached a stopping server is served like any other.
+    return503OnClosing: false,
+    // An address that cannot be read is refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      setSecurityHeaders(request, reply, () =>
+        replyWithError(error, request, reply),
+      ),
   }).withTypeProvider<ZodTypeProvider>();
 
+  acceptEmptyJson(api);
   api.setValidatorCompiler(validatorCompiler);
   // TypeScript checks replies against their schemas; parsing each one again would only cost time.
   api.setSerializerCompiler(() => body => JSON.stringify(body));
@@ -52,9 +52,9 @@ export async function buildApi(services: Services): Promise<Api> {
     throw new ApiError('ROUTE_NOT_FOUND', 'There is no such route.');
   });
 
-  addSecurityHeaders(api);
+  api.addHook('onRequest', setSecurityHeaders);
   addClerkRecognition(api, services);
   await addRateLimit(api, settings.RATE_LIMIT_PER_MINUTE);
-  api.register(scope => addRoutes(scope, services));
+  addRoutes(api, services);
   return api;
 }

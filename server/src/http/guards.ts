@@ -1,24 +1,32 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import helmet from 'helmet';
 import type {Api} from './api';
 import {ApiError} from './ApiError';
 
-export function addSecurityHeaders(api: Api): void {
-  // Built once: @fastify/helmet would build this middleware again for each request.
-  const setHelmetHeaders = helmet();
-  api.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    setHelmetHeaders(request.raw, reply.raw, () => done());
-  });
+// Built once: @fastify/helmet would build this middleware again for each request.
+const setHelmetHeaders = helmet();
+
+export function setSecurityHeaders(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  done: () => void,
+): void {
+  reply.header('cache-control', 'no-store');
+  setHelmetHeaders(request.raw, reply.raw, done);
+}
+
+/** A whole centre shares one address, so signed-in staff are counted by token. */
+function callerOf(request: FastifyRequest): string {
+  // A caller who has hung up has no address.
+  return request.clerk?.tokenHash ?? normalizeIP(request.ip ?? '');
 }
 
 export async function addRateLimit(api: Api, perMinute: number): Promise<void> {
   await api.register(rateLimit, {
     max: perMinute,
     timeWindow: 60_000,
-    // A whole centre shares one address, so signed-in staff are counted by token.
-    keyGenerator: request =>
-      request.clerk?.tokenHash ?? normalizeIP(request.ip),
+    keyGenerator: callerOf,
     errorResponseBuilder: (_request, {after}) =>
       new ApiError('RATE_LIMITED', `Too many requests. Try again in ${after}.`),
   });

@@ -29,5 +29,5 @@ export function replyWithError(
   if (body.code === 'INTERNAL_ERROR') {
     request.log.error({err: error}, 'request failed');
   }
-  reply.code(status).header('cache-control', 'no-store').send(body);
+  reply.code(status).send(body);
 }

@@ -1,10 +1,14 @@
 import {destination} from 'pino';
 import {buildApi} from './http/buildApi';
+import {drain} from './http/drain';
 import {createLog} from './log';
 import {startSweeping} from './payments/sweep';
 import {requireMigrated} from './schemaVersion';
 import {openServices} from './services';
 import {loadEnvironment, readSettings, serverSettingsSchema} from './settings';
+
+// As long as a phone waits for a reply.
+const SHUTDOWN_GRACE_MS = 20_000;
 
 async function main(): Promise<void> {
   const settings = readSettings(serverSettingsSchema, loadEnvironment());
@@ -18,9 +22,9 @@ async function main(): Promise<void> {
   await api.listen({host: settings.HOST, port: settings.PORT});
   const stopSweeping = startSweeping(services);
 
+  // The pool stays open, for a capture whose phone has hung up. The process ends when its work does.
   async function shutDown(): Promise<void> {
-    await Promise.all([api.close(), stopSweeping()]);
-    await services.db.end();
+    await Promise.all([drain(api, SHUTDOWN_GRACE_MS), stopSweeping()]);
   }
   process.once('SIGTERM', shutDown);
   process.once('SIGINT', shutDown);

@@ -24,6 +24,7 @@ export function openServices(
     db: openDatabase(settings.DATABASE_URL, {
       // A server that loses power says no goodbye, and would keep its debt locked against the others.
       idle_in_transaction_session_timeout: 5000,
+      allowExitOnIdle: true,
     }),
     processor: createHttpCardProcessor(
       settings.CARD_PROCESSOR_URL,

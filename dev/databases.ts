@@ -50,7 +50,10 @@ export async function createDatabase(
 }
 
 export async function dropDatabase(name: string): Promise<void> {
+  // WITH (FORCE) would fail, for anyone but a superuser, whenever autovacuum is in the database.
   await onServer(
-    `DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
   );
+  await onServer(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`);
 }

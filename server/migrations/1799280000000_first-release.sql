@@ -97,7 +97,8 @@ CREATE TABLE payments (
   created_at timestamptz NOT NULL,
   claimed_at timestamptz,
   paid_at timestamptz,
-  swept_at timestamptz NOT NULL DEFAULT '-infinity',
+  -- A new payment waits for the next pass of the sweep, so that a pass ends however many keep coming.
+  swept_at timestamptz NOT NULL DEFAULT now(),
   CHECK ((status = 'APPROVED') = (folio IS NOT NULL))
 );
 CREATE UNIQUE INDEX payments_capture_claim ON payments (debt_key)

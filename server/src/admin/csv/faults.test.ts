@@ -64,15 +64,15 @@ it.each(
     ],
     [
       `${CAR},2026,"Refrendo,1\n${CAR},2025,Refrendo,1`,
-      'concepto: a quote opens here and does not close',
+      'concepto: a quote opens this cell and none closes it',
     ],
     [
       `${CAR},2026,"Refrendo,1\n${CAR},2025,"Refrendo",1`,
-      'concepto: a quote opens here and does not close',
+      'concepto: a quote opens this cell and none closes it',
     ],
     [
       `${CAR},2026,${'x'.repeat(70_000)},1`,
-      'concepto: a quote opens here and does not close, or the row is longer than 64 KB',
+      'concepto: a quote opens this cell and none closes it, or the row is longer than 64 KB',
     ],
   ].map(([row, fault]) => ({row, fault})),
 )('refuses debts with $fault', async ({row, fault}) => {
@@ -172,7 +172,7 @@ it.each(['\n', '\r\n', '\r'])(
     ];
 
     expect(await debtFaults(lines.join(lineBreak))).toEqual([
-      'line 3006, concepto: a quote opens here and does not close',
+      'line 3006, concepto: a quote opens this cell and none closes it',
     ]);
   },
 );

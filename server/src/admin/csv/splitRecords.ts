@@ -1,28 +1,16 @@
-import {pipeline} from 'node:stream';
+import {finished} from 'node:stream/promises';
 import {parse, type CsvError} from 'csv-parse';
 import type {Fault} from './faults';
 import type {Header} from './header';
 
-const RECORDS_PER_CHUNK = 1000;
 const ROW_MAX_KB = 64;
 const LINE_BREAKS = /\r\n|\r|\n/g;
-const UNCLOSED_QUOTE = 'a quote opens here and does not close';
+const UNCLOSED_QUOTE = 'a quote opens this cell and none closes it';
 
 export interface CsvRecord {
   /** The file's line on which the record starts. */
   line: number;
   cells: string[];
-}
-
-function causeOf({code}: CsvError): string {
-  switch (code) {
-    case 'CSV_QUOTE_NOT_CLOSED':
-      return UNCLOSED_QUOTE;
-    case 'CSV_MAX_RECORD_SIZE':
-      return `${UNCLOSED_QUOTE}, or the row is longer than ${ROW_MAX_KB} KB`;
-    default:
-      return `${UNCLOSED_QUOTE} at the end of the cell`;
-  }
 }
 
 function lineBreaksIn(cell: string): number {
@@ -34,6 +22,49 @@ function swallowedRows(cell: string): boolean {
   return cell.startsWith('"') && lineBreaksIn(cell) > 0;
 }
 
+function quotingFault(
+  broken: string[] | CsvError,
+  line: number,
+  {names}: Header,
+): Fault {
+  const [index, isTooLong] = Array.isArray(broken)
+    ? [broken.findIndex(swallowedRows), false]
+    : [Number(broken.index), broken.code === 'CSV_MAX_RECORD_SIZE'];
+  return {
+    line,
+    column: names[index] || `column ${index + 1}`,
+    cause: isTooLong
+      ? `${UNCLOSED_QUOTE}, or the row is longer than ${ROW_MAX_KB} KB`
+      : UNCLOSED_QUOTE,
+  };
+}
+
+async function* parseInChunks(
+  text: AsyncIterable<string>,
+  delimiter: string,
+): AsyncGenerator<(string[] | CsvError)[]> {
+  const parser = parse({
+    delimiter,
+    record_delimiter: ['\n', '\r\n', '\r'],
+    max_record_size: ROW_MAX_KB * 1024,
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_records_with_error: true,
+    trim: true,
+    from: 2,
+  });
+  const parsed: (string[] | CsvError)[] = [];
+  parser.on('data', cells => parsed.push(cells));
+  // Queued behind the records before it, an error is met at its own line.
+  parser.on('skip', error => parser.push(error));
+  for await (const chunk of text) {
+    parser.write(chunk);
+    yield parsed.splice(0);
+  }
+  await finished(parser.end());
+  yield parsed;
+}
+
 /**
  * Splits text that starts at its header into chunks of records.
  * Broken quoting ends it, since nobody can tell where the next row starts.
@@ -43,47 +74,18 @@ export async function* splitRecords(
   header: Header,
   onFault: (fault: Fault) => void,
 ): AsyncGenerator<CsvRecord[]> {
-  const parser = parse({
-    delimiter: header.separator,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    max_record_size: ROW_MAX_KB * 1024,
-    relax_column_count: true,
-    relax_quotes: true,
-    skip_records_with_error: true,
-    trim: true,
-    from: 2,
-  });
-  // Queued behind the records before it, an error is met at its own line.
-  parser.on('skip', error => parser.push(error));
-  // A failure to read the text reaches the loop below through the parser.
-  const parsed: AsyncIterable<string[] | CsvError> = pipeline(
-    text,
-    parser,
-    () => {},
-  );
-
-  let records: CsvRecord[] = [];
   let line = header.line + 1;
-  function report(index: number, cause: string): void {
-    const column = header.names[index] || `column ${index + 1}`;
-    onFault({line, column, cause});
+  for await (const parsed of parseInChunks(text, header.separator)) {
+    const records: CsvRecord[] = [];
+    for (const cells of parsed) {
+      if (!Array.isArray(cells) || cells.some(swallowedRows)) {
+        onFault(quotingFault(cells, line, header));
+        yield records;
+        return;
+      }
+      records.push({line, cells});
+      line += cells.reduce((lines, cell) => lines + lineBreaksIn(cell), 1);
+    }
+    yield records;
   }
-
-  for await (const cells of parsed) {
-    if (!Array.isArray(cells)) {
-      report(Number(cells.index), causeOf(cells));
-      break;
-    }
-    if (cells.some(swallowedRows)) {
-      report(cells.findIndex(swallowedRows), UNCLOSED_QUOTE);
-      break;
-    }
-    records.push({line, cells});
-    line += cells.reduce((lines, cell) => lines + lineBreaksIn(cell), 1);
-    if (records.length === RECORDS_PER_CHUNK) {
-      yield records;
-      records = [];
-    }
-  }
-  yield records;
 }

@@ -109,9 +109,7 @@ it('adds a new year beside paid ones', async () => {
 });
 
 it('does not reopen a year that is paid while the import runs', async () => {
-  const payment = await backend.checkOut();
-  backend.processor.faults.next('capture', 'drop');
-  await backend.settle(payment);
+  const payment = await backend.claim();
 
   const racers = await operator.whileLocked(
     'SELECT FROM payments FOR UPDATE',

@@ -19,12 +19,6 @@ function reassessAt(amount: string) {
   ]);
 }
 
-async function paymentHoldingClaim() {
-  const payment = await backend.checkOut();
-  backend.processor.faults.next('capture', 'refuse');
-  return backend.settle(payment);
-}
-
 async function slipPaidAfterReassessment(amount: string) {
   const {reference} = (await backend.citizen.lookUp()).body;
   await reassessAt(amount);
@@ -70,7 +64,7 @@ describe('the payments export', () => {
 
   it('leaves out cards that were not approved', async () => {
     await backend.payByCard({card: testCards.noFunds});
-    await paymentHoldingClaim();
+    await backend.claim();
     backend.passMinutes(61);
 
     expect(await operator.exportPayments()).toEqual([]);
@@ -121,7 +115,7 @@ describe('the exceptions export', () => {
   });
 
   it('lists a card whose debt fell during its capture', async () => {
-    const payment = await paymentHoldingClaim();
+    const payment = await backend.claim();
     await reassessAt('2000');
     await backend.settle(payment);
 
@@ -131,14 +125,14 @@ describe('the exceptions export', () => {
   });
 
   it('gives a capture an hour', async () => {
-    await paymentHoldingClaim();
+    await backend.claim();
     backend.passMinutes(59);
 
     expect(await operator.exportExceptions()).toEqual([]);
   });
 
   it('lists a capture that is older than an hour, with its order', async () => {
-    const payment = await paymentHoldingClaim();
+    const payment = await backend.claim();
     backend.passMinutes(61);
 
     expect(await operator.exportExceptions()).toMatchObject([

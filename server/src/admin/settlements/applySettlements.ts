@@ -26,18 +26,16 @@ const FIND_NEW_PAYMENTS = `
     SELECT FROM bank_payments WHERE reference = filed.reference AND receipt_key = filed.receipt_key)`;
 
 const READ_BATCH = `
-  SELECT line, is_known AS "isKnown", ${bankPaymentColumns('$2')}
+  SELECT receipt_key AS "receiptKey", is_known AS "isKnown", ${bankPaymentColumns('$2')}
   FROM new_payments WHERE batch = $1
   ORDER BY vehicle_id, paid_on, line`;
 
 const RECORD_BATCH = `
   INSERT INTO bank_payments
     (reference, amount_cents, paid_on, bank, folio, receipt_key, exception, assessed_cents)
-  SELECT reference, amount_cents, paid_on, bank, folio, receipt_key, exception, "assessedCents"
-  FROM new_payments
-  JOIN json_to_recordset($2) AS verdicts (line integer, exception text, "assessedCents" bigint) USING (line)
-  WHERE batch = $1
-  ORDER BY line`;
+  SELECT * FROM json_to_recordset($1) AS judged (
+    reference text, "amountCents" bigint, "paidOn" date, bank text, folio text, "receiptKey" text,
+    exception text, "assessedCents" bigint)`;
 
 const SUM_UP = `
   SELECT filed.count - fresh.count AS "rows already counted",
@@ -49,7 +47,7 @@ const SUM_UP = `
     (SELECT count(*), coalesce(sum(amount_cents), 0) AS cents FROM new_payments) AS fresh`;
 
 interface NewPayment extends BankPayment {
-  line: number;
+  receiptKey: string;
   isKnown: boolean;
 }
 
@@ -70,7 +68,7 @@ async function applyBatch(
       : {exception: 'UNKNOWN_REFERENCE', assessedCents: null};
     judged.push({...payment, ...verdict});
   }
-  await tx.query(RECORD_BATCH, [batch, JSON.stringify(judged)]);
+  await tx.query(RECORD_BATCH, [JSON.stringify(judged)]);
   return judged;
 }
 

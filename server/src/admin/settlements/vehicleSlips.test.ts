@@ -92,9 +92,7 @@ it('stops a card that is still in the checkout', async () => {
 });
 
 it('lists the card as the duplicate when the bank reports during its capture', async () => {
-  const payment = await backend.checkOut();
-  backend.processor.faults.next('capture', 'drop');
-  await backend.settle(payment);
+  const payment = await backend.claim();
 
   await bankReportsSlip();
   const {folio} = await backend.settle(payment);

@@ -40,6 +40,16 @@ export function openDatabase(
   return pool;
 }
 
+export async function requireReachable(db: Queryable): Promise<void> {
+  await db.query('SELECT').catch((error: Error & {errors?: Error[]}) => {
+    // A host with several addresses fails with an AggregateError, whose own message is empty.
+    const causes = (error.errors ?? [error]).map(cause => cause.message);
+    throw new Error(
+      `The database in DATABASE_URL cannot be reached (${causes.join(', ')}).`,
+    );
+  });
+}
+
 export async function inTransaction<Result>(
   db: Database,
   work: (tx: Transaction) => Promise<Result>,

@@ -1,4 +1,5 @@
 import {destination} from 'pino';
+import {requireReachable} from './database';
 import {buildApi} from './http/buildApi';
 import {drain} from './http/drain';
 import {createLog} from './log';
@@ -16,6 +17,7 @@ async function main(): Promise<void> {
     destination({sync: false, minLength: 8192, periodicFlush: 1000}),
   );
   const services = openServices(settings, log);
+  await requireReachable(services.db);
   await requireMigrated(services.db);
 
   const api = await buildApi(services);

@@ -21,16 +21,8 @@ async function appliedMigrations(db: Database): Promise<string[]> {
   return rows.map(row => row.name);
 }
 
-function explainUnusable(error: Error & {errors?: Error[]}): never {
-  // A host with several addresses fails with an AggregateError, whose own message is empty.
-  const causes = (error.errors ?? [error]).map(cause => cause.message);
-  throw new Error(
-    `The database at DATABASE_URL cannot be used: ${causes.join(', ')}`,
-  );
-}
-
 export async function requireMigrated(db: Database): Promise<void> {
-  const applied = await appliedMigrations(db).catch(explainUnusable);
+  const applied = await appliedMigrations(db);
   const files = await readdir(MIGRATIONS_FOLDER);
   const known = files
     .filter(file => file.endsWith('.sql'))

@@ -1,4 +1,4 @@
-import {requireMigrated} from './schemaVersion';
+import {requireReachable} from './database';
 
 it('gives each cause when a host refuses on both IPv6 and IPv4', async () => {
   const refusal = new AggregateError([
@@ -7,7 +7,7 @@ it('gives each cause when a host refuses on both IPv6 and IPv4', async () => {
   ]);
 
   await expect(
-    requireMigrated({query: () => Promise.reject(refusal)}),
+    requireReachable({query: () => Promise.reject(refusal)}),
   ).rejects.toThrow(
     'connect ECONNREFUSED ::1:5432, connect ECONNREFUSED 127.0.0.1:5432',
   );

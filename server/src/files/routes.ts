@@ -38,6 +38,7 @@ export async function addFileRoutes(
       ...staffOnly,
       schema: {
         summary: 'File a signed voucher or a serial photo',
+        errors: ['PAYMENT_NOT_FOUND', 'KEY_REUSED', 'PAYMENT_NOT_APPROVED'],
         response: {200: fileDocumentSchema, 201: fileDocumentSchema},
       },
     },
@@ -76,7 +77,11 @@ export async function addFileRoutes(
     '/staff/files/:id',
     {
       ...staffOnly,
-      schema: {summary: "Download a document's JPEG", params: idParamsSchema},
+      schema: {
+        summary: "Download a document's JPEG",
+        errors: ['FILE_NOT_FOUND'],
+        params: idParamsSchema,
+      },
     },
     async (request, reply) => {
       const photo = await findPhoto(

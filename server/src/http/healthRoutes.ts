@@ -10,6 +10,7 @@ export function addHealthRoutes(api: Api, {db}: Services): void {
       config: {rateLimit: false},
       schema: {
         summary: 'Check that the database answers',
+        errors: ['DATABASE_UNAVAILABLE'],
         response: {200: z.object({status: z.literal('ok')})},
       },
     },

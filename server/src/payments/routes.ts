@@ -5,7 +5,7 @@ import {
   referenceQuerySchema,
   type Payment,
 } from '@al-corriente/contract';
-import type {FastifyReply} from 'fastify';
+import type {FastifyReply, FastifySchema} from 'fastify';
 import type {Api} from '../http/api';
 import {ApiError} from '../http/ApiError';
 import type {Services} from '../services';
@@ -18,9 +18,21 @@ import {toPayment, type StoredPayment} from './storedPayment';
 const creation = {
   headers: idempotencyHeadersSchema,
   body: referenceQuerySchema,
+  errors: [
+    'INVALID_CHECK_DIGIT',
+    'REFERENCE_NOT_FOUND',
+    'PAYMENT_IN_PROGRESS',
+    'KEY_REUSED',
+    'REFERENCE_NOT_PAYABLE',
+    'PROCESSOR_UNAVAILABLE',
+  ],
   response: {200: paymentSchema, 201: paymentSchema},
-};
-const onePayment = {params: idParamsSchema, response: {200: paymentSchema}};
+} satisfies FastifySchema;
+const onePayment = {
+  params: idParamsSchema,
+  errors: ['PAYMENT_NOT_FOUND'],
+  response: {200: paymentSchema},
+} satisfies FastifySchema;
 
 export function addPaymentRoutes(api: Api, services: Services): void {
   const {db, clock, settings} = services;

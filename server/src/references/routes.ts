@@ -10,6 +10,7 @@ export function addReferenceRoutes(api: Api, services: Services): void {
       schema: {
         summary: 'Read the status of a vehicle or F7 reference',
         params: referenceQuerySchema,
+        errors: ['INVALID_CHECK_DIGIT', 'REFERENCE_NOT_FOUND'],
         response: {200: feeReferenceSchema},
       },
     },

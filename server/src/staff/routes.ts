@@ -30,6 +30,7 @@ export function addStaffRoutes(api: Api, services: Services): void {
       schema: {
         summary: 'Sign in and get a token',
         body: credentialsSchema,
+        errors: ['INVALID_CREDENTIALS', 'SIGN_IN_LOCKED'],
         response: {200: staffSessionSchema},
       },
     },

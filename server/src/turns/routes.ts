@@ -48,6 +48,7 @@ export function addTurnRoutes(api: Api, services: Services): void {
       schema: {
         summary: 'Call, serve, skip or cancel a turn',
         params: turnMoveParamsSchema,
+        errors: ['TURN_NOT_FOUND', 'ILLEGAL_TURN_MOVE'],
         response: {200: turnSchema},
       },
     },

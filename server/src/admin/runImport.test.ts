@@ -78,6 +78,24 @@ it.each([
   },
 );
 
+it('says what to do when the database drops an import', async () => {
+  await operator.importReferences([formRow(lastForm)]);
+
+  const message = await operator.whileLocked(LOCK_LAST_FORM, async () => {
+    const failure = operator
+      .importSettlements([bankRow(lastForm)])
+      .catch(error => error.message);
+    await operator.untilWaitingForLocks(1);
+    await backend.services.db.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+    return failure;
+  });
+
+  expect(message).toContain('Run it again to finish it.');
+});
+
 it('applies once a file that two operators import at the same time', async () => {
   await operator.importReferences([formRow(lastForm)]);
 

@@ -120,7 +120,12 @@ export async function runImport(
     if (faults.length > 0) {
       throw new BadFileError(faults);
     }
-    return {'rows read': rowCount, ...(await kind.apply(run))};
+    const counts = await kind.apply(run).catch((error: Error) => {
+      throw new Error(
+        `The import stopped (${error.message}). Run it again to finish it.`,
+      );
+    });
+    return {'rows read': rowCount, ...counts};
   } finally {
     // Closing the connection drops its temporary tables and settings, and frees the lock.
     connection.release(true);

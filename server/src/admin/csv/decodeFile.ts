@@ -15,7 +15,7 @@ function explain(
     case 'ERR_ENCODING_NOT_SUPPORTED':
       return `--encoding "${encoding}" is not known. Use utf-8, windows-1252 or utf-16le.`;
     case 'ERR_ENCODING_INVALID_ENCODED_DATA':
-      return `The file is not ${encoding} text. Save it as "CSV UTF-8", or name its encoding: Excel's plain CSV needs --encoding windows-1252.`;
+      return `The file is not ${encoding} text. Save it as "CSV UTF-8", or name its encoding: Excel's plain CSV needs --encoding windows-1252, and its Unicode text utf-16le.`;
     default:
       return `"${file}" cannot be read (${message}).`;
   }

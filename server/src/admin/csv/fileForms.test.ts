@@ -35,16 +35,7 @@ it.each([
     `"Padrón; corte al 7 de enero, 2027\n,,\nPlaca e importe\n${clean}`,
   ],
   ['blank rows', clean.replaceAll('\n', '\n\n,,,,,\n" "\n')],
-  [
-    'extra columns',
-    save(
-      table.map(row => [
-        'zona',
-        ...row,
-        '"dos\nlíneas"'.replace('\n', row === table[0] ? ' ' : '\n'),
-      ]),
-    ),
-  ],
+  ['extra columns', save(table.map(row => ['zona', ...row, '"dos\nlíneas"']))],
   ['empty columns at the end', clean.replaceAll('\n', ',,\n')],
   ['reordered columns', save(table.map(row => row.toReversed()))],
   [

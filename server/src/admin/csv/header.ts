@@ -1,8 +1,10 @@
 import {parse} from 'csv-parse/sync';
+import {dialect} from './dialect';
 import {BadFileError} from './faults';
 import {plainName} from './plainName';
 
 const SEPARATORS = [',', ';', '\t'];
+const LINES_SEARCHED = 200;
 
 export interface Header {
   line: number;
@@ -13,23 +15,20 @@ export interface Header {
   names: string[];
 }
 
-function namesIn(row: string, delimiter: string): string[] {
-  const [cells = []] = parse(row, {
-    delimiter,
-    trim: true,
-    relax_quotes: true,
-    skip_records_with_error: true,
-  });
+/** The names in the text's first row, which a line break inside a quoted name does not end. */
+function namesIn(text: string, delimiter: string): string[] {
+  const [cells = []] = parse(text, {...dialect, delimiter, to: 1});
+  // A column called # has no plain name, but it is a column.
   return cells.map(cell => plainName(cell) || cell);
 }
 
 function* possibleHeaders(opening: string): Generator<Header> {
-  let line = 0;
-  for (const row of opening.matchAll(/[^\r\n]*(\r\n|\r|\n|$)/g)) {
-    line += 1;
+  const lines = [...opening.matchAll(/[^\r\n]*(\r\n|\r|\n|$)/g)];
+  const offsets = lines.slice(0, LINES_SEARCHED).map(line => line.index);
+  for (const [index, offset] of offsets.entries()) {
     for (const separator of SEPARATORS) {
-      const names = namesIn(row[0], separator);
-      yield {line, offset: row.index, separator, names};
+      const names = namesIn(opening.slice(offset), separator);
+      yield {line: index + 1, offset, separator, names};
     }
   }
 }

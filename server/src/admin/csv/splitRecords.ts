@@ -1,5 +1,6 @@
 import {finished} from 'node:stream/promises';
 import {parse, type CsvError} from 'csv-parse';
+import {dialect} from './dialect';
 import type {Fault} from './faults';
 import type {Header} from './header';
 
@@ -44,14 +45,9 @@ async function* parseInChunks(
   delimiter: string,
 ): AsyncGenerator<(string[] | CsvError)[]> {
   const parser = parse({
+    ...dialect,
     delimiter,
-    record_delimiter: ['\n', '\r\n', '\r'],
     max_record_size: ROW_MAX_KB * 1024,
-    relax_column_count: true,
-    relax_quotes: true,
-    skip_records_with_error: true,
-    trim: true,
-    from: 2,
   });
   const parsed: (string[] | CsvError)[] = [];
   parser.on('data', cells => parsed.push(cells));
@@ -66,7 +62,7 @@ async function* parseInChunks(
 }
 
 /**
- * Splits text that starts at its header into chunks of records.
+ * Splits text that starts at its header into chunks of the records below it.
  * Broken quoting ends it, since nobody can tell where the next row starts.
  */
 export async function* splitRecords(
@@ -74,7 +70,7 @@ export async function* splitRecords(
   header: Header,
   onFault: (fault: Fault) => void,
 ): AsyncGenerator<CsvRecord[]> {
-  let line = header.line + 1;
+  let line = header.line;
   for await (const parsed of parseInChunks(text, header.separator)) {
     const records: CsvRecord[] = [];
     for (const cells of parsed) {
@@ -83,7 +79,9 @@ export async function* splitRecords(
         yield records;
         return;
       }
-      records.push({line, cells});
+      if (line > header.line) {
+        records.push({line, cells});
+      }
       line += cells.reduce((lines, cell) => lines + lineBreaksIn(cell), 1);
     }
     yield records;

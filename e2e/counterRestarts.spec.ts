@@ -63,6 +63,8 @@ test.describe('the clerk can finish after a restart', () => {
     await page.goto('about:blank');
     ledger.pay(ledger.all()[0].order.id, testCards.visa);
     await page.goto(previewUrl);
+    await expect(app.text('An open payment was approved')).toBeVisible();
+    await app.tap('OK');
 
     await reprintAndCapture(app);
 

@@ -40,6 +40,8 @@ export class StandInPhone {
     copied: [] as string[],
     events: [] as ('haptic' | 'opened Settings')[],
   };
+  /** Set while the app has taken over Android's back button. */
+  pressBack?: () => void;
   private readonly listeners = new Set<() => void>();
 
   constructor(readonly disk: Disk) {

@@ -110,6 +110,14 @@ export function createStandInDevice(
       phone,
       () => phone.conditions.app === 'foreground',
     ),
+    backButton: {
+      takeOver(onPress) {
+        phone.pressBack = onPress;
+        return () => {
+          phone.pressBack = undefined;
+        };
+      },
+    },
     haptics: {tap: () => phone.record(outputs.events, 'haptic')},
     clipboard: {copy: text => phone.record(outputs.copied, text)},
     openSettings: async () => phone.record(outputs.events, 'opened Settings'),

@@ -4,22 +4,13 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {Modal, ScrollView, StyleSheet} from 'react-native';
-import {space} from '../constants/theme';
-import {DialogContext, type Ask, type Question} from '../context/DialogContext';
-import {useColors} from '../context/ThemeContext';
-import {AppText} from './AppText';
-import {Button} from './Button';
-import {Card} from './Card';
-
-interface Dialog extends Question {
-  answer(isYes: boolean): void;
-}
+import {StyleSheet, View} from 'react-native';
+import {DialogContext, type Ask} from '../context/DialogContext';
+import {Dialog, type DialogProps} from './Dialog';
 
 /** Shows the questions that screens ask, one after another. */
 export function DialogHost({children}: PropsWithChildren): ReactNode {
-  const colors = useColors();
-  const [[dialog], setDialogs] = useState<Dialog[]>([]);
+  const [[dialog], setDialogs] = useState<DialogProps[]>([]);
   const ask = useCallback<Ask>(
     (question, withdrawal) =>
       new Promise(resolve => {
@@ -37,47 +28,18 @@ export function DialogHost({children}: PropsWithChildren): ReactNode {
 
   return (
     <DialogContext value={ask}>
-      {children}
-      {dialog && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          onRequestClose={() => dialog.answer(false)}>
-          <ScrollView
-            style={{backgroundColor: colors.scrim}}
-            contentContainerStyle={styles.scrim}>
-            <Card style={styles.dialog}>
-              <AppText role="heading" variant="title">
-                {dialog.title}
-              </AppText>
-              <AppText color="muted">{dialog.message}</AppText>
-              <Button
-                kind={dialog.isDestructive ? 'danger' : 'primary'}
-                label={dialog.yes}
-                onPress={() => dialog.answer(true)}
-              />
-              {dialog.no !== undefined && (
-                <Button
-                  kind="secondary"
-                  label={dialog.no}
-                  onPress={() => dialog.answer(false)}
-                />
-              )}
-            </Card>
-          </ScrollView>
-        </Modal>
-      )}
+      {/* Never flattened, or showing a dialog would move the screens to a new native parent. */}
+      <View
+        aria-hidden={dialog !== undefined}
+        collapsable={false}
+        style={styles.screens}>
+        {children}
+      </View>
+      {dialog && <Dialog key={dialog.message} {...dialog} />}
     </DialogContext>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingVertical: 56,
-    paddingHorizontal: 24,
-  },
-  dialog: {gap: space.gap, padding: 20},
+  screens: {flex: 1},
 });

@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../constants/theme';
 import {useColors} from '../context/ThemeContext';
@@ -30,17 +30,19 @@ export function ScreenFrame({
       <ScreenHeader {...header} />
       <View style={styles.fill}>{children}</View>
       {footer ? (
-        <View
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
           style={[
             styles.footer,
-            {
-              backgroundColor: colors.card,
-              borderColor: colors.line,
-              paddingBottom: insets.bottom + space.gap,
-            },
+            {backgroundColor: colors.card, borderColor: colors.line},
+          ]}
+          contentContainerStyle={[
+            styles.actions,
+            {paddingBottom: insets.bottom + space.gap},
           ]}>
           {footer}
-        </View>
+        </ScrollView>
       ) : (
         <View style={{height: insets.bottom}} />
       )}
@@ -50,10 +52,7 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  footer: {
-    gap: 10,
-    paddingTop: space.gap,
-    paddingHorizontal: space.margin,
-    borderTopWidth: 1,
-  },
+  // With very large text, the footer scrolls instead of pushing the body out.
+  footer: {flexGrow: 0, maxHeight: '55%', borderTopWidth: 1},
+  actions: {gap: 10, paddingTop: space.gap, paddingHorizontal: space.margin},
 });

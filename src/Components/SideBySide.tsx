@@ -4,8 +4,13 @@ import {space} from '../constants/theme';
 
 const LARGE_TEXT_SCALE = 1.3;
 
-/** Equal columns, which stack when the phone's text is large. */
-export function SideBySide({children}: PropsWithChildren): ReactNode {
+interface Props extends PropsWithChildren {
+  /** Lets a longer label take more of the row. */
+  isUneven?: boolean;
+}
+
+/** Columns, which stack when the phone's text is large. */
+export function SideBySide({isUneven, children}: Props): ReactNode {
   if (useWindowDimensions().fontScale > LARGE_TEXT_SCALE) {
     return <View style={styles.stack}>{children}</View>;
   }
@@ -13,7 +18,10 @@ export function SideBySide({children}: PropsWithChildren): ReactNode {
     <View style={styles.row}>
       {Children.map(
         children,
-        child => child && <View style={styles.column}>{child}</View>,
+        child =>
+          child && (
+            <View style={isUneven ? styles.uneven : styles.even}>{child}</View>
+          ),
       )}
     </View>
   );
@@ -22,5 +30,6 @@ export function SideBySide({children}: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   stack: {gap: space.gap},
   row: {flexDirection: 'row', gap: space.gap},
-  column: {flex: 1},
+  even: {flex: 1},
+  uneven: {flexGrow: 1, flexShrink: 1},
 });

@@ -94,6 +94,11 @@ export interface Signal {
   watch(listener: (isOn: boolean) => void): () => void;
 }
 
+export interface BackButton {
+  /** Answers with the function that gives Android's back button back to the navigator. */
+  takeOver(onPress: () => void): () => void;
+}
+
 /** Everything that the app asks of the phone. An entry point hands it in. */
 export interface Device {
   printer: Printer;
@@ -108,6 +113,7 @@ export interface Device {
   tokenVault: TokenVault;
   network: Signal;
   foreground: Signal;
+  backButton: BackButton;
   haptics: {tap(): void};
   clipboard: {copy(text: string): void};
   /** The phone's language, such as "en". */

@@ -24,11 +24,12 @@ function totalBlock(heading: string, total: Total): Block {
 
 export function daySummaryPaper(
   {clerk, centre, missingVouchers}: DayTotals,
+  fetchedAt: string,
   issuer: Issuer,
 ): Paper {
   return composePaper('corte-de-caja', [
     letterhead(issuer.centreName, 'CORTE DE CAJA'),
-    centred(paperTime(issuer.printedAt)),
+    centred(`Cifras al ${paperTime(fetchedAt)}`),
     totalBlock(issuer.clerkName, clerk),
     totalBlock('Todo el centro', centre),
     rule,

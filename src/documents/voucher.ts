@@ -1,7 +1,7 @@
 import type {Paper} from '../device/Device';
 import {cardBrandNames} from '../lib/payments';
 import {groupReference} from '../lib/references';
-import type {ApprovedPayment} from '../types/payments';
+import type {ApprovedPayment, Printing} from '../types/payments';
 import {
   amount,
   centred,
@@ -13,8 +13,6 @@ import {
   type Block,
 } from './blocks';
 import {composePaper, type Issuer} from './paper';
-
-export type Printing = 'original' | 'reprint';
 
 const promiseToPay = [
   centred(

@@ -87,5 +87,7 @@ export function checkoutStep({
       ? openStep(payment, intent)
       : closedStep(payment);
   }
-  return paymentId ? {name: 'checking', canCancel: false} : {name: 'starting'};
+  return paymentId
+    ? {name: 'checking', canCancel: intent !== 'cancelling'}
+    : {name: 'starting'};
 }

@@ -15,6 +15,8 @@ interface CentreDay {
   /** Undefined, as `totals` is, until the server has answered. */
   payments: Payment[] | undefined;
   totals: DayTotals | undefined;
+  /** When the server gave these figures. */
+  fetchedAt: string;
   failure: Failure | undefined;
   refresh(): unknown;
 }
@@ -29,7 +31,11 @@ export function useCentreDay(): CentreDay {
     pollingInterval: useIsOnline() ? REFRESH_MS : 0,
     skipPollingIfUnfocused: true,
   });
-  const {data: payments, error} = centrePayments.useQueryState(undefined);
+  const {
+    data: payments,
+    error,
+    fulfilledTimeStamp = 0,
+  } = centrePayments.useQueryState(undefined);
   const totals = useMemo(
     () => payments && dayTotals(payments, user.id, today),
     [payments, user.id, today],
@@ -37,6 +43,7 @@ export function useCentreDay(): CentreDay {
   return {
     payments,
     totals,
+    fetchedAt: new Date(fulfilledTimeStamp).toISOString(),
     failure: error && toFailure(error),
     refresh: refetch,
   };

@@ -1,13 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {useAppDispatch} from '../redux/hooks';
+import {cancelRequested} from '../redux/openPaymentsSlice';
 import {
   askAboutPayment,
+  dropUnopenedPayment,
   finishPayment,
   startPayment,
 } from '../redux/paymentThunks';
 import {toFailure} from '../service/failures';
-import type {Channel, Charge} from '../types/payments';
+import type {Channel, Charge, OpenPayment} from '../types/payments';
 import type {PaymentParams} from '../types/routes';
 import {
   checkoutStep,
@@ -30,13 +33,24 @@ export interface Checkout {
   setIntent(intent: Intent): void;
 }
 
-function newAttempt(paymentId: string | null, key: string = uuid()): Attempt {
+function newAttempt(key: string): Attempt {
+  return {key, paymentId: null, payment: null, failure: null, intent: 'paying'};
+}
+
+/** A payment that is already open is asked about before any new one is offered. */
+function firstAttempt(
+  stored: OpenPayment | undefined,
+  paymentId = stored?.id,
+): Attempt {
+  const attempt = newAttempt(uuid());
+  if (!paymentId) {
+    return attempt;
+  }
+  const isCancelling = stored?.id === paymentId && stored.isCancelling;
   return {
-    key,
+    ...attempt,
     paymentId,
-    payment: null,
-    failure: null,
-    intent: paymentId ? 'undecided' : 'paying',
+    intent: isCancelling ? 'cancelling' : 'undecided',
   };
 }
 
@@ -46,11 +60,9 @@ export function useCheckout(
   {charge, paymentId}: PaymentParams,
 ): Checkout {
   const dispatch = useAppDispatch();
-  // A payment that is already open is asked about before any new one is offered.
+  const navigation = useNavigation();
   const stored = useOpenPayment(charge);
-  const [attempt, setAttempt] = useState(() =>
-    newAttempt(paymentId ?? stored?.id ?? null),
-  );
+  const [attempt, setAttempt] = useState(() => firstAttempt(stored, paymentId));
 
   /** Slow answers can overtake each other, so a closed payment and a newer attempt are left alone. */
   function update(key: string, changes: Partial<Attempt>): void {
@@ -64,12 +76,16 @@ export function useCheckout(
   }
 
   async function start(key: string): Promise<void> {
-    setAttempt(newAttempt(null, key));
+    setAttempt(newAttempt(key));
     try {
       const payment = await dispatch(
         startPayment({channel, reference: charge.reference, key}),
       );
-      update(key, {payment, paymentId: payment.id});
+      if (navigation.isFocused()) {
+        update(key, {payment, paymentId: payment.id});
+      } else {
+        dispatch(dropUnopenedPayment(payment.id));
+      }
     } catch (error) {
       update(key, {failure: toFailure(error)});
     }
@@ -80,10 +96,11 @@ export function useCheckout(
       return;
     }
     try {
-      const call =
-        attempt.intent === 'cancelling' ? 'cancelPayment' : 'readPayment';
+      const isCancelling = attempt.intent === 'cancelling';
       update(attempt.key, {
-        payment: await dispatch(askAboutPayment(attempt.paymentId, call)),
+        payment: await dispatch(
+          askAboutPayment({id: attempt.paymentId, isCancelling}),
+        ),
       });
     } catch (error) {
       // Any other failure leaves the result unknown, and the next poll asks again.
@@ -92,6 +109,17 @@ export function useCheckout(
         update(attempt.key, {failure});
       }
     }
+  }
+
+  function setIntent(intent: Intent): void {
+    if (intent === 'cancelling' && attempt.paymentId) {
+      dispatch(cancelRequested(attempt.paymentId));
+    }
+    // The browser may have broken after the card was sent, so the last answer no longer counts.
+    update(
+      attempt.key,
+      intent === 'undecided' ? {intent, payment: null} : {intent},
+    );
   }
 
   const step = checkoutStep(attempt);
@@ -115,6 +143,6 @@ export function useCheckout(
     checkNow,
     // A payment that may exist keeps its key; one that is closed needs a new one.
     retry: () => start(attempt.paymentId ? uuid() : attempt.key),
-    setIntent: intent => update(attempt.key, {intent}),
+    setIntent,
   };
 }

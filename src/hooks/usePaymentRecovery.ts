@@ -28,8 +28,8 @@ export function usePaymentRecovery(
     POLL_PAUSE_MS,
     async () => {
       const answers = await Promise.all(
-        openPayments.map(({id}) =>
-          dispatch(askAboutPayment(id)).catch(() => undefined),
+        openPayments.map(payment =>
+          dispatch(askAboutPayment(payment)).catch(() => undefined),
         ),
       );
       setResult(

@@ -16,6 +16,11 @@ export const openPaymentsSlice = createSlice({
     ) => ({
       items: [payment, ...items.filter(({id}) => id !== payment.id)],
     }),
+    cancelRequested: ({items}, {payload: id}: PayloadAction<string>) => ({
+      items: items.map(payment =>
+        payment.id === id ? {...payment, isCancelling: true} : payment,
+      ),
+    }),
     paymentClosed: ({items}, {payload: id}: PayloadAction<string>) => ({
       items: items.filter(payment => payment.id !== id),
     }),
@@ -23,7 +28,8 @@ export const openPaymentsSlice = createSlice({
   selectors: {selectAll: state => state.items},
 });
 
-export const {paymentOpened, paymentClosed} = openPaymentsSlice.actions;
+export const {paymentOpened, cancelRequested, paymentClosed} =
+  openPaymentsSlice.actions;
 
 /** The signed-in centre's open payments or, with nobody signed in, the citizen's. */
 export const selectOpenPayments = createSelector(

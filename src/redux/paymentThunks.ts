@@ -3,6 +3,7 @@ import {asApproved, chargeOf} from '../lib/payments';
 import {receiptOf} from '../lib/slips';
 import {citizenApi, type NewPayment} from '../service/citizenApi';
 import {toFailure} from '../service/failures';
+import type {OpenPayment} from '../types/payments';
 import {paymentClosed, paymentOpened} from './openPaymentsSlice';
 import type {Thunk} from './rootReducer';
 import {saveNow} from './saveNow';
@@ -19,6 +20,7 @@ export function startPayment(request: NewPayment): Thunk<Payment> {
         ...chargeOf(payment),
         id: payment.id,
         centreId: payment.centreId,
+        isCancelling: false,
       }),
     );
     await dispatch(saveNow('openPayments'));
@@ -26,12 +28,13 @@ export function startPayment(request: NewPayment): Thunk<Payment> {
   };
 }
 
-/** Rejects with a Failure. */
-export function askAboutPayment(
-  id: string,
-  call: 'readPayment' | 'cancelPayment' = 'readPayment',
-): Thunk<Payment> {
+/** Reading a payment captures an authorised card, so one being cancelled is cancelled instead. Rejects with a Failure. */
+export function askAboutPayment({
+  id,
+  isCancelling,
+}: Pick<OpenPayment, 'id' | 'isCancelling'>): Thunk<Payment> {
   return async dispatch => {
+    const call = isCancelling ? 'cancelPayment' : 'readPayment';
     try {
       return await dispatch(
         citizenApi.endpoints[call].initiate(id, {track: false}),
@@ -59,5 +62,15 @@ export function finishPayment(payment: Payment): Thunk {
       }
     }
     dispatch(paymentClosed(payment.id));
+  };
+}
+
+/** For a payment whose checkout never opened. No card can reach it, so it is forgotten whatever the server answers. */
+export function dropUnopenedPayment(id: string): Thunk {
+  return async dispatch => {
+    dispatch(paymentClosed(id));
+    await dispatch(
+      citizenApi.endpoints.cancelPayment.initiate(id, {track: false}),
+    );
   };
 }

@@ -4,7 +4,7 @@ import {launchStore, photoUri} from '../../dev/testing/app/testPhone';
 import {backendForEachTest} from '../../dev/testing/backendForEachTest';
 import {receiptOf} from '../lib/slips';
 import {selectOpenPayments} from './openPaymentsSlice';
-import {askAboutPayment, startPayment} from './paymentThunks';
+import {finishPayment, startPayment} from './paymentThunks';
 import {selectSlips, slipKept} from './slipsSlice';
 import {deleteSlip, keepBankSlip} from './slipThunks';
 import {selectShift} from './staffSlice';
@@ -107,7 +107,7 @@ describe('version 1 of the stored shapes', () => {
 
     expect(stored(await phone.close(), 'openPayments')).toEqual({
       _persist,
-      items: [{...charge, reference, id, centreId: null}],
+      items: [{...charge, reference, id, centreId: null, isCancelling: false}],
     });
   });
 
@@ -168,11 +168,21 @@ it('remembers an approved payment for the next launch when its receipt cannot be
   backend.processor.ledger.pay(payment.processorOrderId, testCards.visa);
   phone.set({disk: 'full'});
 
-  await phone.store.dispatch(askAboutPayment(payment.id));
+  await phone.store.dispatch(finishPayment(await backend.settle(payment)));
 
   expect(selectOpenPayments(phone.store.getState())).toMatchObject([
     {id: payment.id},
   ]);
+});
+
+it('stores a slip that did not fit once the citizen returns from freeing space', async () => {
+  const phone = await launchStore(backend.url, {conditions: {disk: 'full'}});
+  const slip = await phone.store.dispatch(keepBankSlip(payableDebt));
+
+  phone.set({app: 'background', disk: 'fine'});
+  phone.set({app: 'foreground'});
+
+  expect(stored(await phone.close(), 'slips').items).toEqual([slip]);
 });
 
 it('keeps listing a slip whose deletion could not be stored', async () => {

@@ -1,6 +1,6 @@
 import type {Reducer, Store} from '@reduxjs/toolkit';
 import {persistReducer, type PersistState} from 'redux-persist';
-import type {KeyValueStorage} from '../device/Device';
+import type {Device, KeyValueStorage} from '../device/Device';
 import {
   selectStorageFault,
   writeFailed,
@@ -19,27 +19,40 @@ const storedVersions: Record<StorageKey, number> = {
 /** The phone's storage for one key. It reports how each write went, which redux-persist keeps to itself. */
 export function guardedStorage(
   key: StorageKey,
-  storage: KeyValueStorage,
+  {storage, foreground}: Device,
   getStore: () => Store,
 ): KeyValueStorage {
+  let latest: [name: string, value: string] | undefined;
+  const fault = (): string | undefined =>
+    selectStorageFault(getStore().getState(), key);
+
+  async function setItem(name: string, value: string): Promise<void> {
+    latest = [name, value];
+    // A flush calls this from inside a reducer, where the store may not be used yet.
+    await Promise.resolve();
+    // After a failed read, redux-persist would write empty state over what is stored.
+    if (fault() === 'unreadable') {
+      return;
+    }
+    try {
+      await storage.setItem(name, value);
+      getStore().dispatch(writeSucceeded(key));
+    } catch {
+      getStore().dispatch(writeFailed(key));
+    }
+  }
+
+  // Someone who left the app to free some space is back.
+  foreground.watch(isInForeground => {
+    if (isInForeground && latest && fault() === 'unsaved') {
+      setItem(...latest);
+    }
+  });
+
   return {
     getItem: name => storage.getItem(name),
     removeItem: name => storage.removeItem(name),
-    async setItem(name, value) {
-      // A flush calls this from inside a reducer, where the store may not be used yet.
-      await Promise.resolve();
-      const {dispatch, getState} = getStore();
-      // After a failed read, redux-persist would write empty state over what is stored.
-      if (selectStorageFault(getState(), key) === 'unreadable') {
-        return;
-      }
-      try {
-        await storage.setItem(name, value);
-        dispatch(writeSucceeded(key));
-      } catch {
-        dispatch(writeFailed(key));
-      }
-    },
+    setItem,
   };
 }
 

@@ -29,9 +29,7 @@ export function createStore(environment: Environment): AppStore {
   });
 
   const store: AppStore = configureStore({
-    reducer: createRootReducer(key =>
-      guardedStorage(key, device.storage, () => store),
-    ),
+    reducer: createRootReducer(key => guardedStorage(key, device, () => store)),
     middleware: defaults =>
       // The development checks walk every slip and payment on each action, which stalls long lists.
       defaults({

@@ -76,6 +76,18 @@ export const staffApi = api.injectEndpoints({
         url: `/staff/turns/${id}/${move}`,
         body: {},
       }),
+      // On slow Wi-Fi the row would offer its old move until the list had been fetched again.
+      async onQueryStarted(_move, {dispatch, queryFulfilled}) {
+        const moved = await queryFulfilled.then(
+          ({data}) => data,
+          () => null,
+        );
+        dispatch(
+          staffApi.util.updateQueryData('turns', undefined, turns =>
+            turns.map(turn => (turn.id === moved?.id ? moved : turn)),
+          ),
+        );
+      },
       invalidatesTags: ['Turns'],
     }),
   }),

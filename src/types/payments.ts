@@ -2,6 +2,8 @@ import type {CardBrand, Payment, VehicleDebt} from '@al-corriente/contract';
 
 export type Channel = Payment['channel'];
 
+export type Printing = 'original' | 'reprint';
+
 /** What a card payment is for. Its amount is only shown: the server sets the one that is charged. */
 export type Charge = Pick<
   Payment,
@@ -30,4 +32,6 @@ export interface OpenPayment extends Charge {
   id: string;
   /** Null for a citizen's own payment. */
   centreId: string | null;
+  /** The payer asked to cancel it, which the server may not have heard yet. */
+  isCancelling: boolean;
 }

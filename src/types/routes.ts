@@ -5,7 +5,7 @@ import type {
   VehicleDebt,
 } from '@al-corriente/contract';
 import type {StackScreenProps} from '@react-navigation/stack';
-import type {ApprovedPayment, Charge, PayableDebt} from './payments';
+import type {ApprovedPayment, Charge, PayableDebt, Printing} from './payments';
 import type {BankSlip, Receipt} from './slips';
 import type {NewVehicle} from './uploads';
 
@@ -36,7 +36,8 @@ export type StaffRoutes = {
   CounterDebt: {debt: VehicleDebt};
   CounterTicket: {debt: PayableDebt};
   CounterPayment: PaymentParams;
-  VoucherCapture: {payment: ApprovedPayment; justApproved?: boolean};
+  /** With `printing`, the payment has just been approved and its voucher prints by itself. */
+  VoucherCapture: {payment: ApprovedPayment; printing?: Printing};
   TodaysPayments: undefined;
   PaymentDetail: {payment: Payment};
   Uploads: undefined;

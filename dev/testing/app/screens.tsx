@@ -97,8 +97,11 @@ export async function lookUp({plate, serialLast5} = sampleVehicle) {
   await tap('Look up');
 }
 
+/** Found behind a dialog too. */
 export function findCheckout() {
-  return screen.findByRole('document', {name: 'Checkout'});
+  return screen.findByRole('document', {
+    includeHiddenElements: true,
+  });
 }
 
 /** Enters a card in the hosted checkout, which does not return to the app yet. */

@@ -23,7 +23,7 @@ function Viewfinder({ref}: ViewfinderProps) {
 
 /** A test plays the hosted page by firing this view's `return` and `error` events. */
 function CheckoutBrowser(props: CheckoutBrowserProps) {
-  return <View accessible role="document" aria-label="Checkout" {...props} />;
+  return <View accessible role="document" {...props} />;
 }
 
 export interface LaunchOptions {
@@ -78,6 +78,7 @@ export async function launchStore(apiUrl: string, options: LaunchOptions = {}) {
     disk,
     outputs: phone.outputs,
     until,
+    pressBack: () => phone.pressBack(),
     set: (changes: Partial<Conditions>) => phone.set(changes),
     signIn: ({username, password, centreId} = sampleClerks.north1) =>
       store.dispatch(signIn({username, password, centreId})),

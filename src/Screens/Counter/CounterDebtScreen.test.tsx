@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {testCards} from '../../../dev/processor/testCards';
 import {setPhoneClock} from '../../../dev/testing/app/phoneClock';
 import {
   findCheckout,
@@ -47,19 +48,52 @@ it('prints the ticket again on request', async () => {
   expect(phone.outputs.printed).toHaveLength(2);
 });
 
-it("offers no ticket while another phone's card is being charged", async () => {
-  backend.processor.faults.set(call =>
-    call === 'capture' ? 'refuse' : undefined,
-  );
-  await backend.payByCard();
-  await lookUpAtCounter();
+describe("while another phone's card is being charged", () => {
+  beforeEach(async () => {
+    backend.processor.faults.set(call =>
+      call === 'capture' ? 'refuse' : undefined,
+    );
+    await backend.payByCard();
+    await lookUpAtCounter();
+    await tap('Card payment');
+    await screen.findByText('Another payment is in progress');
+  });
 
+  it('offers no ticket, even after a Retry that gets no answer', async () => {
+    backend.faults.next('POST /staff/payments', 'refuse');
+
+    await tap('Retry');
+    await screen.findByText('The server did not answer');
+
+    expect(
+      screen.queryByRole('button', {name: 'Print bank ticket'}),
+    ).toBeNull();
+  });
+
+  it('goes back to the lookup instead of the debt', async () => {
+    await readyButton('Retry');
+
+    await tap('Back');
+
+    expect(await readyButton('Look up')).toBeOnTheScreen();
+  });
+});
+
+it('tells a clerk who has moved on that the card was declined', async () => {
+  const phone = await lookUpAtCounter();
   await tap('Card payment');
+  await findCheckout();
+  act(() => phone.set({network: 'offline'}));
+  backend.processor.faults.set(() => 'refuse');
+  await payWithCard(backend, testCards.noFunds);
+  await tap('Next taxpayer');
+  backend.processor.faults.set();
+
+  phone.set({network: 'online'});
 
   expect(
-    await screen.findByText('Another payment is in progress'),
+    await screen.findByText('An open payment was not charged'),
   ).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: 'Print bank ticket'})).toBeNull();
 });
 
 it('leads to the voucher, not to a ticket, when the debt on screen is paid behind it', async () => {
@@ -74,7 +108,8 @@ it('leads to the voucher, not to a ticket, when the debt on screen is paid behin
   act(() => phone.set({app: 'background'}));
   backend.processor.faults.set();
   act(() => phone.set({app: 'foreground'}));
-  await screen.findByText(/ABC1234 is paid/);
+  await screen.findByText('An open payment was approved');
+  await tap('OK');
 
   await tap('Check the payment');
 

@@ -13,13 +13,15 @@ export function CounterPaymentScreen({
   const nextTaxpayer = useNextTaxpayer();
   const openOverHome = useOpenOverHome();
   const {debt} = params;
+  // With no debt the payment came from Today's payments, and another phone may have printed it.
+  const printing = debt ? 'original' : 'reprint';
 
   return (
     <CardPayment
       channel="COUNTER"
       params={params}
       onApproved={payment =>
-        openOverHome('VoucherCapture', {payment, justApproved: true})
+        openOverHome('VoucherCapture', {payment, printing})
       }
       onLookUpAgain={() => navigation.popTo('CounterLookup')}
       exit={nextTaxpayer}

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {sampleClerks} from '../../../dev/samples/accounts';
+import {setPhoneClock} from '../../../dev/testing/app/phoneClock';
 import {
   button,
   openStaffApp,
@@ -87,6 +88,28 @@ it('finishes a payment that another phone left authorised', async () => {
   expect(
     await screen.findByText('Voucher sent to the printer'),
   ).toBeOnTheScreen();
+});
+
+it('marks as a reprint a voucher that the other phone may have printed too', async () => {
+  await backend.checkOut({client: colleague});
+  const phone = await openTodaysPayments();
+
+  await tap('ABC1234');
+  await screen.findByText('Voucher sent to the printer');
+
+  expect(phone.outputs.printed[0].html).toContain('REIMPRESIÓN');
+});
+
+it('dates the summary by its figures, not by its printing', async () => {
+  setPhoneClock('2027-01-07T10:00-06:00');
+  const phone = await openTodaysPayments();
+  await readyButton('Print summary');
+  phone.set({network: 'offline'});
+  setPhoneClock('2027-01-07T10:20-06:00');
+
+  await tap('Print summary');
+
+  expect(phone.outputs.printed[0].html).toContain('Cifras al 7 ene 2027 10:00');
 });
 
 it('cancels a payment that another phone left open', async () => {

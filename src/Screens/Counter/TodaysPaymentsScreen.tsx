@@ -25,7 +25,7 @@ export function TodaysPaymentsScreen({
   const {centre} = useShift();
   const today = useToday();
   const printer = usePrinter();
-  const {payments, totals, failure, refresh} = useCentreDay();
+  const {payments, totals, fetchedAt, failure, refresh} = useCentreDay();
 
   const sections = useMemo(
     () => [
@@ -90,7 +90,7 @@ export function TodaysPaymentsScreen({
             <PrintActions
               label={t('today.printSummary')}
               printer={printer}
-              compose={issuer => daySummaryPaper(totals, issuer)}
+              compose={issuer => daySummaryPaper(totals, fetchedAt, issuer)}
             />
           </>
         )

@@ -25,15 +25,15 @@ export function VoucherCaptureScreen({
   route,
 }: StaffScreenProps<'VoucherCapture'>): ReactNode {
   const {t} = useTranslation();
-  const {payment, justApproved} = route.params;
+  const {payment, printing} = route.params;
+  const justApproved = printing !== undefined;
   const nextTaxpayer = useNextTaxpayer();
   const cardName = useCardName(payment);
   const {status, print, sharePdf} = usePrinter();
   const reprint: Compose = issuer => voucherPaper(payment, issuer, 'reprint');
   useOnMount(
     () =>
-      justApproved &&
-      print(issuer => voucherPaper(payment, issuer, 'original')),
+      justApproved && print(issuer => voucherPaper(payment, issuer, printing)),
   );
 
   const paid = t('voucher.paid', {amount: formatTotal(payment.amountCents)});

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../Components/Button';
 import {HomeLayout} from '../../Components/HomeLayout';
-import {Notice} from '../../Components/Notice';
 import {OfflineBanner} from '../../Components/OfflineBanner';
+import {OpenPaymentNotice} from '../../Components/OpenPaymentNotice';
 import {SideBySide} from '../../Components/SideBySide';
 import {Tile} from '../../Components/Tile';
 import {WideTile} from '../../Components/WideTile';
@@ -28,11 +28,8 @@ export function HomeScreen({
       subtitle={t('home.subtitle')}>
       <OfflineBanner message={t('offline.slipsStillWork')} />
       {unfinishedPayments.map(payment => (
-        <Notice
+        <OpenPaymentNotice
           key={payment.id}
-          tone="warning"
-          icon="timer-sand"
-          title={t('payment.open.title')}
           message={describeCharge(payment)}
           action={{
             label: t('payment.open.review'),

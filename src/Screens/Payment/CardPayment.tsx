@@ -7,6 +7,7 @@ import {ScreenFrame} from '../../Components/ScreenFrame';
 import {useNotify} from '../../context/ToastContext';
 import {useAskBeforeLeaving} from '../../hooks/useAskBeforeLeaving';
 import {useCheckout} from '../../hooks/useCheckout';
+import {useDebtInDoubt} from '../../hooks/useDebtInDoubt';
 import {describeCharge} from '../../lib/payments';
 import type {ApprovedPayment, Channel} from '../../types/payments';
 import type {PaymentParams} from '../../types/routes';
@@ -32,6 +33,7 @@ export function CardPayment({
   const notify = useNotify();
   const checkout = useCheckout(channel, params);
   const {step} = checkout;
+  const atBank = useDebtInDoubt(step) ? undefined : waysOut.atBank;
 
   // Leaving goes through the server, whose answer may be that the card was charged.
   useAskBeforeLeaving(
@@ -79,13 +81,15 @@ export function CardPayment({
     <Screen
       {...header}
       footer={
-        !isPassing && <CheckoutActions checkout={checkout} {...waysOut} />
+        !isPassing && (
+          <CheckoutActions checkout={checkout} {...waysOut} atBank={atBank} />
+        )
       }>
       <OfflineBanner />
       <CheckoutOutcome
         channel={channel}
         checkout={checkout}
-        offersBank={waysOut.atBank !== undefined}
+        offersBank={atBank !== undefined}
       />
     </Screen>
   );

@@ -55,11 +55,7 @@ export function CheckoutActions({
         </>
       );
     case 'notStarted':
-    case 'refused': {
-      // Paying at a bank while someone's card is being charged would pay twice.
-      const isBeingPaid =
-        step.name === 'notStarted' &&
-        step.failure.code === 'PAYMENT_IN_PROGRESS';
+    case 'refused':
       return (
         <>
           <Button
@@ -68,13 +64,9 @@ export function CheckoutActions({
             disabled={isOffline}
             onPress={checkout.retry}
           />
-          <Button
-            kind="secondary"
-            {...(atBank && !isBeingPaid ? atBank : exit)}
-          />
+          <Button kind="secondary" {...(atBank ?? exit)} />
         </>
       );
-    }
     case 'unpayable':
       return (
         <Button

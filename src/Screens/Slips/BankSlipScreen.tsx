@@ -2,11 +2,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../Components/Button';
 import {Notice} from '../../Components/Notice';
+import {OpenPaymentNotice} from '../../Components/OpenPaymentNotice';
 import {Screen} from '../../Components/Screen';
 import {SideBySide} from '../../Components/SideBySide';
 import {useDevice} from '../../context/DeviceContext';
 import {useNotify} from '../../context/ToastContext';
 import {useOpenOverHome} from '../../hooks/useOpenOverHome';
+import {useOpenPayment} from '../../hooks/useOpenPayment';
 import {useSlipActions} from '../../hooks/useSlipActions';
 import {useToday} from '../../hooks/useToday';
 import {formatDay} from '../../lib/dates';
@@ -33,6 +35,7 @@ export function BankSlipScreen({
     useAppSelector(selectPaidReferences),
     useToday(),
   );
+  const openPayment = useOpenPayment(slip);
 
   function copyReference(): void {
     clipboard.copy(slip.reference);
@@ -50,7 +53,7 @@ export function BankSlipScreen({
             label={t('slips.saveToPhotos')}
             onPress={saveToPhotos}
           />
-          <SideBySide>
+          <SideBySide isUneven>
             <Button
               kind="secondary"
               icon="content-copy"
@@ -67,11 +70,12 @@ export function BankSlipScreen({
         </>
       }>
       {!isKept && <NotKeptNotice />}
+      {status === 'payable' && openPayment && <OpenPaymentNotice />}
       {status === 'paid' && (
         <Notice
           tone="success"
           icon="check-circle"
-          title={t('slips.paid')}
+          title={t('slips.paid.BANK_SLIP')}
           message={t('slips.bankSlip.paid')}
         />
       )}

@@ -37,7 +37,11 @@ export function SlipListRow({slip, today, onPress}: Props): ReactNode {
         slip.kind === 'BANK_SLIP' && status !== 'paid' ? (
           <PayByBadge isShort expiresAt={slip.expiresAt} today={today} />
         ) : (
-          <Badge tone="success" icon="check-circle" label={t('slips.paid')} />
+          <Badge
+            tone="success"
+            icon="check-circle"
+            label={t(`slips.paid.${slip.kind}`)}
+          />
         )
       }
       onPress={onPress}

@@ -5,10 +5,10 @@ import {OfflineBanner} from '../../Components/OfflineBanner';
 import {SideBySide} from '../../Components/SideBySide';
 import {Tile} from '../../Components/Tile';
 import {WideTile} from '../../Components/WideTile';
+import {useAsk} from '../../context/DialogContext';
 import {useShift} from '../../context/ShiftContext';
-import {useNotify} from '../../context/ToastContext';
 import {usePaymentRecovery} from '../../hooks/usePaymentRecovery';
-import {chargeName} from '../../lib/payments';
+import {describeCharge} from '../../lib/payments';
 import {useAppDispatch} from '../../redux/hooks';
 import {signOut} from '../../redux/sessionThunks';
 import type {StaffScreenProps} from '../../types/routes';
@@ -21,20 +21,19 @@ export function InternalHomeScreen({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {user, centre} = useShift();
-  const notify = useNotify();
+  const ask = useAsk();
 
   // This screen stays mounted under the others, so the clerk hears of a late result wherever they are.
-  usePaymentRecovery(payment =>
-    notify(
-      'info',
-      t(
-        payment.status === 'APPROVED'
-          ? 'counter.approvedLater'
-          : 'counter.closedLater',
-        {name: chargeName(payment)},
-      ),
-    ),
-  );
+  usePaymentRecovery(payment => {
+    const result = payment.status === 'APPROVED' ? 'paid' : 'unpaid';
+    ask({
+      title: t(`counter.lateResult.${result}.title`),
+      message: t(`counter.lateResult.${result}.message`, {
+        charge: describeCharge(payment),
+      }),
+      yes: t('common.understood'),
+    });
+  });
 
   return (
     <HomeLayout

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../Components/Button';
 import {FailureNotice} from '../../Components/FailureNotice';
 import {Field} from '../../Components/Field';
+import {Notice} from '../../Components/Notice';
 import {OfflineBanner} from '../../Components/OfflineBanner';
 import {Picker} from '../../Components/Picker';
 import {Screen} from '../../Components/Screen';
@@ -61,7 +62,20 @@ export function NewTurnScreen({
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <FailureNotice failure={failure} onRetry={submit} />
+      {failure?.code === 'NETWORK' ? (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title={t('failures.NETWORK.title')}
+          message={t('turns.maybeIssued')}
+          action={{
+            label: t('turns.seeList'),
+            onPress: () => navigation.popTo('Turns'),
+          }}
+        />
+      ) : (
+        <FailureNotice failure={failure} onRetry={submit} />
+      )}
     </Screen>
   );
 }

@@ -89,3 +89,27 @@ it('says that another clerk moved the turn first, and refreshes', async () => {
   ).toBeOnTheScreen();
   expect(await screen.findByText('Called')).toBeOnTheScreen();
 });
+
+it('shows a move at once, without waiting for the list', async () => {
+  await colleagueIssuesTurn();
+  await openTurns();
+  await readyButton('Call: Turn 1');
+  backend.faults.set(call =>
+    call === 'GET /staff/turns' ? 'hang' : undefined,
+  );
+
+  await tap('Call: Turn 1');
+
+  expect(await screen.findByText('Called')).toBeOnTheScreen();
+});
+
+it('sends the clerk to the list when a new turn gets no answer', async () => {
+  await openTurns();
+  await tap('New turn');
+  backend.faults.next('POST /staff/turns', 'drop');
+
+  await tap('Issue turn');
+  await tap('See the list');
+
+  expect(await screen.findByText('Waiting')).toBeOnTheScreen();
+});

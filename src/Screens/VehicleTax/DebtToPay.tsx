@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../Components/Button';
-import {Notice} from '../../Components/Notice';
 import {OfflineBanner} from '../../Components/OfflineBanner';
+import {OpenPaymentNotice} from '../../Components/OpenPaymentNotice';
 import {Screen} from '../../Components/Screen';
 import type {ScreenHeaderProps} from '../../Components/ScreenHeader';
 import {usePaymentToCheck} from '../../hooks/usePaymentToCheck';
@@ -63,14 +63,7 @@ export function DebtToPay({
   return (
     <Screen {...header} footer={hasOpenPayment ? wayToCheck : waysToPay}>
       <OfflineBanner message={t('offline.noCards')} />
-      {hasOpenPayment && (
-        <Notice
-          tone="warning"
-          icon="timer-sand"
-          title={t('payment.open.title')}
-          message={t('payment.open.message')}
-        />
-      )}
+      {hasOpenPayment && <OpenPaymentNotice />}
       <VehicleCard debt={debt} />
       <AmountDue label={t('debt.totalDue')} debt={debt} />
       <DebtLines debt={debt} />

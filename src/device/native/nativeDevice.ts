@@ -4,6 +4,7 @@ import {Linking} from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import {getLocales} from 'react-native-localize';
 import type {Device} from '../Device';
+import {backButton} from './backButton';
 import {camera} from './camera';
 import {captureView} from './captureView';
 import {CheckoutBrowser} from './CheckoutBrowser';
@@ -26,6 +27,7 @@ export const nativeDevice: Device = {
   tokenVault,
   network,
   foreground,
+  backButton,
   haptics: {tap: () => HapticFeedback.trigger('impactMedium')},
   clipboard: {copy: text => Clipboard.setString(text)},
   language: () => getLocales()[0]?.languageCode ?? 'es',

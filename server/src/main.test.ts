@@ -111,6 +111,14 @@ describe('on SIGTERM', () => {
     expect(body.status).toBe('PAID');
   });
 
+  it('exits although the reader of its log has gone', async () => {
+    const server = await backend.startProcess();
+    await server.citizen.lookUp();
+    server.log.destroy();
+
+    expect((await server.stop('SIGTERM')).exitCode).toBe(0);
+  });
+
   it('flushes its log', async () => {
     const server = await backend.startProcess();
     const log = text(server.log);

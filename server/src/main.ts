@@ -30,6 +30,8 @@ async function main(): Promise<void> {
   }
   process.once('SIGTERM', shutDown);
   process.once('SIGINT', shutDown);
+  // Left to itself, pino flushes at exit, where a closed pipe makes it retry for ever.
+  process.once('beforeExit', () => log.flush());
   // Whoever started the server is waiting to read its address.
   log.flush();
 }

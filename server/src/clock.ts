@@ -11,7 +11,19 @@ export function createClock(
 ): Clock {
   // Canada's date format is the ISO one.
   const dayFormat = new Intl.DateTimeFormat('en-CA', {timeZone});
-  return {timeZone, now, today: () => dayFormat.format(now())};
+  let known = {minute: NaN, day: ''};
+
+  // Formatting a date is slow, and a day changes only on the minute.
+  function today(): string {
+    const instant = now();
+    const minute = Math.floor(instant.getTime() / 60_000);
+    if (minute !== known.minute) {
+      known = {minute, day: dayFormat.format(instant)};
+    }
+    return known.day;
+  }
+
+  return {timeZone, now, today};
 }
 
 export function addMinutes(instant: Date, minutes: number): Date {

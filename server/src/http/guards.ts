@@ -5,7 +5,18 @@ import type {Api} from './api';
 import {ApiError} from './ApiError';
 
 // Built once: @fastify/helmet would build this middleware again for each request.
-const setHelmetHeaders = helmet();
+const setHelmetHeaders = helmet({
+  // The only page is the checkout's return page, which loads nothing.
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: "'none'",
+      styleSrc: "'unsafe-inline'",
+      frameAncestors: "'none'",
+    },
+  },
+  xFrameOptions: {action: 'deny'},
+});
 
 export function setSecurityHeaders(
   request: FastifyRequest,
@@ -27,6 +38,12 @@ export async function addRateLimit(api: Api, perMinute: number): Promise<void> {
     max: perMinute,
     timeWindow: 60_000,
     keyGenerator: callerOf,
+    // Only a refusal needs to describe the limit.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, {after}) =>
       new ApiError('RATE_LIMITED', `Too many requests. Try again in ${after}.`),
   });

@@ -4,6 +4,7 @@ import {
   types,
   type PoolClient,
   type PoolConfig,
+  type QueryConfig,
   type QueryResult,
   type QueryResultRow,
 } from 'pg';
@@ -77,6 +78,15 @@ export async function transact<Result>(
     await connection.query('ROLLBACK').catch(() => {});
     throw error;
   }
+}
+
+const statementNames = new Map<string, string>();
+
+/** For a busy query: each connection parses and plans it once. Its text must not vary with the input. */
+export function prepared(text: string, values: unknown[] = []): QueryConfig {
+  const name = statementNames.get(text) ?? `statement${statementNames.size}`;
+  statementNames.set(text, name);
+  return {name, text, values};
 }
 
 /** The row of a query that always returns one. */

@@ -1,4 +1,4 @@
-import http, {type IncomingMessage} from 'node:http';
+import http, {type IncomingMessage, type RequestOptions} from 'node:http';
 import https from 'node:https';
 import {text} from 'node:stream/consumers';
 import {cardBrandSchema} from '@al-corriente/contract';
@@ -25,13 +25,29 @@ const orderSchema: z.ZodType<Order> = z.object({
   reason: z.string().nullable(),
 });
 
+/** Unlike fetch, this follows no redirect, names the cause of a failure, and costs little CPU. */
+function send(
+  url: URL,
+  options: RequestOptions,
+  body?: string,
+): Promise<IncomingMessage> {
+  const client = url.protocol === 'https:' ? https : http;
+  return new Promise((resolve, reject) => {
+    const request = client.request(url, options, resolve);
+    const deadline = setTimeout(
+      () => request.destroy(new Error('timed out')),
+      TIMEOUT_MS,
+    );
+    request.on('error', reject);
+    request.on('close', () => clearTimeout(deadline));
+    request.end(body);
+  });
+}
+
 export function createHttpCardProcessor(
   baseUrl: string,
   key: string,
 ): CardProcessor {
-  // Unlike fetch, this follows no redirect, names the cause of a failure, and costs little CPU.
-  const {request} = new URL(baseUrl).protocol === 'https:' ? https : http;
-
   async function call(
     method: 'GET' | 'POST',
     path: string,
@@ -41,12 +57,11 @@ export function createHttpCardProcessor(
       authorization: `Bearer ${key}`,
       ...(order && {'content-type': 'application/json'}),
     };
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
     try {
-      const response = await new Promise<IncomingMessage>((resolve, reject) =>
-        request(baseUrl + path, {method, headers, signal}, resolve)
-          .on('error', reject)
-          .end(order && JSON.stringify(order)),
+      const response = await send(
+        new URL(baseUrl + path),
+        {method, headers},
+        order && JSON.stringify(order),
       );
       const body = await text(response);
       if (response.statusCode !== 200) {

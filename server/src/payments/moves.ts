@@ -1,13 +1,21 @@
-import {onlyRow, type Queryable, type Transaction} from '../database';
+import type {Clock} from '../clock';
+import {onlyRow, prepared, type Queryable, type Transaction} from '../database';
 import type {LockedDebt} from '../references/debt';
-import type {ProofOfPayment} from '../references/queries';
 import type {Order} from './cardProcessor';
-import {PAYMENT_COLUMNS, type StoredPayment} from './storedPayment';
+import {
+  HOLDS_CLAIM,
+  PAYMENT_COLUMNS,
+  type StoredPayment,
+} from './storedPayment';
 
 // Every change to a payment's state is here, each with the state that it may start from.
 
 const OPEN = "status = 'CREATED'";
 const UNCLAIMED = `${OPEN} AND claimed_at IS NULL`;
+const RIVAL_HOLDS_CLAIM = `EXISTS (
+  SELECT FROM payments rival WHERE rival.debt_key = payments.debt_key AND ${HOLDS_CLAIM})`;
+// Seven digits, and more once those run out.
+const NEXT_FOLIO_NUMBER = "to_char(nextval('folio_numbers'), 'FM999990000000')";
 
 interface Move {
   from: string;
@@ -23,15 +31,16 @@ async function move(
   {from, set, values}: Move,
 ): Promise<StoredPayment> {
   const moved = await db.query<StoredPayment>(
-    `UPDATE payments SET ${set} WHERE id = $1 AND ${from} RETURNING ${PAYMENT_COLUMNS}`,
-    [id, ...values],
+    prepared(
+      `UPDATE payments SET ${set} WHERE id = $1 AND ${from} RETURNING ${PAYMENT_COLUMNS}`,
+      [id, ...values],
+    ),
   );
   return (
     moved.rows[0] ??
     onlyRow(
       await db.query<StoredPayment>(
-        `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE id = $1`,
-        [id],
+        prepared(`SELECT ${PAYMENT_COLUMNS} FROM payments WHERE id = $1`, [id]),
       ),
     )
   );
@@ -50,22 +59,18 @@ export function attachOrder(
   });
 }
 
-/** With `claimedAt`, the payment also takes its debt's capture claim. */
+/** Also takes the capture claim, unless a rival holds it. The debt must be locked. */
 export function markAuthorised(
   tx: Transaction,
   id: string,
   order: Order,
-  claimedAt: Date | null,
+  now: Date,
 ): Promise<StoredPayment> {
   return move(tx, id, {
     from: UNCLAIMED,
-    set: 'checkout_url = NULL, card_brand = $2, card_last4 = $3, authorization_code = $4, claimed_at = $5',
-    values: [
-      order.cardBrand,
-      order.cardLast4,
-      order.authorizationCode,
-      claimedAt,
-    ],
+    set: `checkout_url = NULL, card_brand = $2, card_last4 = $3, authorization_code = $4,
+      claimed_at = CASE WHEN NOT ${RIVAL_HOLDS_CLAIM} THEN $5::timestamptz END`,
+    values: [order.cardBrand, order.cardLast4, order.authorizationCode, now],
   });
 }
 
@@ -73,21 +78,22 @@ export function markApproved(
   tx: Transaction,
   id: string,
   order: Order,
-  proof: ProofOfPayment,
   debt: LockedDebt,
+  clock: Clock,
 ): Promise<StoredPayment> {
+  const year = clock.today().slice(0, 4);
   return move(tx, id, {
     from: OPEN,
     set: `status = 'APPROVED', order_is_final = true, checkout_url = NULL,
       card_brand = $2, card_last4 = $3, authorization_code = $4,
-      folio = $5, paid_at = $6, assessed_cents = $7, is_duplicate = $8,
+      folio = $5 || '-' || ${NEXT_FOLIO_NUMBER}, paid_at = $6, assessed_cents = $7, is_duplicate = $8,
       voucher_status = CASE WHEN centre_id IS NULL THEN 'NOT_NEEDED' ELSE 'PENDING' END`,
     values: [
       order.cardBrand,
       order.cardLast4,
       order.authorizationCode,
-      proof.folio,
-      proof.paidAt,
+      year,
+      clock.now(),
       debt.assessedCents,
       debt.alreadyPaid,
     ],

@@ -1,11 +1,6 @@
 import type {StaffUser} from '@al-corriente/contract';
 import type {Clock} from '../clock';
-import {
-  onlyRow,
-  type Database,
-  type Queryable,
-  type Transaction,
-} from '../database';
+import {prepared, type Database, type Queryable} from '../database';
 import type {StoredReference} from '../references/queries';
 import {
   HOLDS_CLAIM,
@@ -23,22 +18,9 @@ export async function findPayment(
   id: string,
 ): Promise<StoredPayment | undefined> {
   const {rows} = await db.query<StoredPayment>(
-    `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE id = $1`,
-    [id],
+    prepared(`SELECT ${PAYMENT_COLUMNS} FROM payments WHERE id = $1`, [id]),
   );
   return rows[0];
-}
-
-export async function lockPayment(
-  tx: Transaction,
-  id: string,
-): Promise<StoredPayment> {
-  return onlyRow(
-    await tx.query<StoredPayment>(
-      `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE id = $1 FOR NO KEY UPDATE`,
-      [id],
-    ),
-  );
 }
 
 export async function findPaymentByKey(
@@ -46,8 +28,10 @@ export async function findPaymentByKey(
   key: string,
 ): Promise<StoredPayment | undefined> {
   const {rows} = await db.query<StoredPayment>(
-    `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE idempotency_key = $1`,
-    [key],
+    prepared(
+      `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE idempotency_key = $1`,
+      [key],
+    ),
   );
   return rows[0];
 }
@@ -57,8 +41,9 @@ export async function isDebtClaimed(
   reference: StoredReference,
 ): Promise<boolean> {
   const {rowCount} = await db.query(
-    `SELECT FROM payments WHERE debt_key = $1 AND ${HOLDS_CLAIM}`,
-    [debtKey(reference)],
+    prepared(`SELECT FROM payments WHERE debt_key = $1 AND ${HOLDS_CLAIM}`, [
+      debtKey(reference),
+    ]),
   );
   return rowCount === 1;
 }
@@ -72,31 +57,27 @@ export async function insertPayment(
   now: Date,
 ): Promise<StoredPayment | undefined> {
   const {rows} = await db.query<StoredPayment>(
-    `INSERT INTO payments (idempotency_key, reference, debt_key, concept, plate, amount_cents,
+    prepared(
+      `INSERT INTO payments (idempotency_key, reference, debt_key, concept, plate, amount_cents,
        centre_id, staff_id, staff_name, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT (idempotency_key) DO NOTHING
      RETURNING ${PAYMENT_COLUMNS}`,
-    [
-      key,
-      reference.reference,
-      debtKey(reference),
-      reference.concept,
-      reference.plate,
-      reference.amountCents,
-      clerk?.centreId,
-      clerk?.id,
-      clerk?.name,
-      now,
-    ],
+      [
+        key,
+        reference.reference,
+        debtKey(reference),
+        reference.concept,
+        reference.plate,
+        reference.amountCents,
+        clerk?.centreId,
+        clerk?.id,
+        clerk?.name,
+        now,
+      ],
+    ),
   );
   return rows[0];
-}
-
-export async function nextFolioNumber(tx: Transaction): Promise<number> {
-  return onlyRow(
-    await tx.query<{nextval: number}>("SELECT nextval('folio_numbers')"),
-  ).nextval;
 }
 
 export async function listCentrePayments(

@@ -31,6 +31,12 @@ it("starts a folio with the state's year", async () => {
   expect([first.folio, second.folio]).toEqual(['2027-0000001', '2028-0000002']);
 });
 
+it('lengthens the folio after ten million payments', async () => {
+  await backend.services.db.query("SELECT setval('folio_numbers', 9999999)");
+
+  expect((await backend.payByCard()).folio).toMatch(/^\d{4}-10000000$/);
+});
+
 it("awaits a counter payment's voucher once it is approved", async () => {
   const payment = await backend.payByCard({client: await backend.signIn()});
 

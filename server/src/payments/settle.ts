@@ -9,7 +9,6 @@ import {
   markApproved,
   markAuthorised,
 } from './moves';
-import {isDebtClaimed, lockPayment, nextFolioNumber} from './queries';
 import type {StoredPayment} from './storedPayment';
 
 const CARD_BANK_NAME = 'Pago con tarjeta';
@@ -50,8 +49,7 @@ function claimDebt(
     ) {
       return closeUnclaimed(tx, payment.id, 'FAILED', 'AMOUNT_MISMATCH');
     }
-    const claimedAt = (await isDebtClaimed(tx, reference)) ? null : clock.now();
-    return markAuthorised(tx, payment.id, order, claimedAt);
+    return markAuthorised(tx, payment.id, order, clock.now());
   });
 }
 
@@ -62,15 +60,14 @@ function approve(
 ): Promise<StoredPayment> {
   return inTransaction(db, async tx => {
     const debt = await lockDebt(tx, reference);
-    const payment = await lockPayment(tx, id);
-    if (payment.status !== 'CREATED') {
-      return payment;
+    const payment = await markApproved(tx, id, order, debt, clock);
+    const {paidAt, folio} = payment;
+    // If another settle approved it first, paying the debt again changes nothing.
+    if (paidAt && folio) {
+      const proof = {paidAt, bank: CARD_BANK_NAME, folio};
+      await payDebt(tx, debt, proof, clock.today());
     }
-    const today = clock.today();
-    const folio = `${today.slice(0, 4)}-${String(await nextFolioNumber(tx)).padStart(7, '0')}`;
-    const proof = {paidAt: clock.now(), bank: CARD_BANK_NAME, folio};
-    await payDebt(tx, debt, proof, today);
-    return markApproved(tx, id, order, proof, debt);
+    return payment;
   });
 }
 

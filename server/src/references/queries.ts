@@ -1,5 +1,5 @@
 import type {FeeReference} from '@al-corriente/contract';
-import {onlyRow, type Queryable, type Transaction} from '../database';
+import {onlyRow, prepared, type Queryable, type Transaction} from '../database';
 
 export interface StoredReference extends Omit<FeeReference, 'status'> {
   /** Null for an F7 reference, as `plate` is. */
@@ -32,7 +32,9 @@ export async function findReference(
   db: Queryable,
   reference: string,
 ): Promise<StoredReference | undefined> {
-  const {rows} = await db.query<StoredReference>(SELECT_REFERENCE, [reference]);
+  const {rows} = await db.query<StoredReference>(
+    prepared(SELECT_REFERENCE, [reference]),
+  );
   return rows[0];
 }
 
@@ -41,9 +43,9 @@ export async function lockReference(
   reference: string,
 ): Promise<StoredReference> {
   return onlyRow(
-    await tx.query<StoredReference>(`${SELECT_REFERENCE} FOR NO KEY UPDATE`, [
-      reference,
-    ]),
+    await tx.query<StoredReference>(
+      prepared(`${SELECT_REFERENCE} FOR NO KEY UPDATE`, [reference]),
+    ),
   );
 }
 
@@ -54,9 +56,11 @@ export async function markReferencePaid(
   proof: ProofOfPayment,
 ): Promise<void> {
   await tx.query(
-    `UPDATE payment_references SET paid_at = $2, bank = $3, folio = $4
+    prepared(
+      `UPDATE payment_references SET paid_at = $2, bank = $3, folio = $4
      WHERE reference = $1 AND paid_at IS NULL`,
-    [reference, proof.paidAt, proof.bank, proof.folio],
+      [reference, proof.paidAt, proof.bank, proof.folio],
+    ),
   );
 }
 
@@ -66,9 +70,11 @@ export async function cancelStandingReferences(
   today: string,
 ): Promise<void> {
   await tx.query(
-    `UPDATE payment_references SET cancelled = true
+    prepared(
+      `UPDATE payment_references SET cancelled = true
      WHERE vehicle_id = ANY($1) AND ${isStanding('$2')}`,
-    [vehicleIds, today],
+      [vehicleIds, today],
+    ),
   );
 }
 
@@ -80,14 +86,16 @@ export async function insertVehicleReference(
   >,
 ): Promise<void> {
   await tx.query(
-    `INSERT INTO payment_references (reference, vehicle_id, years, amount_cents, expires_on, concept, agency)
+    prepared(
+      `INSERT INTO payment_references (reference, vehicle_id, years, amount_cents, expires_on, concept, agency)
      VALUES ($1, $2, $3, $4, $5, 'Tenencia y refrendo', 'Secretaría de Finanzas')`,
-    [
-      quote.reference,
-      quote.vehicleId,
-      quote.years,
-      quote.amountCents,
-      quote.expiresAt,
-    ],
+      [
+        quote.reference,
+        quote.vehicleId,
+        quote.years,
+        quote.amountCents,
+        quote.expiresAt,
+      ],
+    ),
   );
 }

@@ -1,7 +1,7 @@
 import {createHash, randomBytes} from 'node:crypto';
 import type {StaffUser} from '@al-corriente/contract';
 import {addMinutes} from '../clock';
-import type {Queryable} from '../database';
+import {prepared, type Queryable} from '../database';
 import {USER_COLUMNS, type Account} from './accounts';
 
 const IDLE_MINUTES = 30;
@@ -38,16 +38,18 @@ export async function redeemToken(
   now: Date,
 ): Promise<Clerk | null> {
   const {rows} = await db.query<Clerk>(
-    `UPDATE staff_tokens SET last_used_at = $2
+    prepared(
+      `UPDATE staff_tokens SET last_used_at = $2
      FROM staff
      WHERE token_hash = $1 AND staff.id = staff_id AND last_used_at > $3 AND created_at > $4
      RETURNING ${USER_COLUMNS}, token_hash AS "tokenHash"`,
-    [
-      hashToken(token),
-      now,
-      addMinutes(now, -IDLE_MINUTES),
-      addMinutes(now, -LIFETIME_MINUTES),
-    ],
+      [
+        hashToken(token),
+        now,
+        addMinutes(now, -IDLE_MINUTES),
+        addMinutes(now, -LIFETIME_MINUTES),
+      ],
+    ),
   );
   return rows[0] ?? null;
 }

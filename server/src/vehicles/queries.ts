@@ -1,5 +1,5 @@
 import type {DebtLine, LastPayment} from '@al-corriente/contract';
-import type {Queryable, Transaction} from '../database';
+import {prepared, type Queryable, type Transaction} from '../database';
 import {isStanding} from '../references/queries';
 
 export interface VehicleAccount {
@@ -18,7 +18,7 @@ interface VehicleYears {
   paidYears: number[];
 }
 
-export const FIND_ACCOUNT = `
+const FIND_ACCOUNT = `
   SELECT id, serial, description, owed_lines AS lines,
     standing.reference, standing.expires_on AS "expiresAt",
     (
@@ -39,16 +39,16 @@ export async function findAccount(
   plate: string,
   today: string,
 ): Promise<VehicleAccount | undefined> {
-  const {rows} = await db.query<VehicleAccount>({
-    name: 'findAccount',
-    text: FIND_ACCOUNT,
-    values: [plate, today],
-  });
+  const {rows} = await db.query<VehicleAccount>(
+    prepared(FIND_ACCOUNT, [plate, today]),
+  );
   return rows[0];
 }
 
 export async function lockVehicle(tx: Transaction, id: number): Promise<void> {
-  await tx.query('SELECT FROM vehicles WHERE id = $1 FOR NO KEY UPDATE', [id]);
+  await tx.query(
+    prepared('SELECT FROM vehicles WHERE id = $1 FOR NO KEY UPDATE', [id]),
+  );
 }
 
 /** Undefined for an F7 reference, which has no vehicle. */
@@ -57,11 +57,13 @@ export async function lockVehicleOfReference(
   reference: string,
 ): Promise<VehicleYears | undefined> {
   const {rows} = await tx.query<VehicleYears>(
-    `SELECT owed_lines AS lines, paid_years AS "paidYears"
+    prepared(
+      `SELECT owed_lines AS lines, paid_years AS "paidYears"
      FROM vehicles
      WHERE id = (SELECT vehicle_id FROM payment_references WHERE reference = $1)
      FOR NO KEY UPDATE`,
-    [reference],
+      [reference],
+    ),
   );
   return rows[0];
 }
@@ -73,11 +75,13 @@ export async function markYearsPaid(
   years: number[],
 ): Promise<boolean> {
   const {rowCount} = await tx.query(
-    `UPDATE vehicles
+    prepared(
+      `UPDATE vehicles
      SET paid_years = ARRAY(SELECT DISTINCT unnest(paid_years || $2::int[])),
        owed_lines = lines_without_years(owed_lines, $2)
      WHERE id = $1 AND NOT paid_years @> $2`,
-    [vehicleId, years],
+      [vehicleId, years],
+    ),
   );
   return rowCount === 1;
 }

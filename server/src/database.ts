@@ -57,19 +57,7 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   const connection = await db.connect();
   try {
-    return await transact(connection, work);
-  } finally {
-    connection.release();
-  }
-}
-
-/** For work that must stay on one connection across several transactions. */
-export async function transact<Result>(
-  connection: PoolClient,
-  work: (tx: Transaction) => Promise<Result>,
-): Promise<Result> {
-  await connection.query('BEGIN');
-  try {
+    await connection.query('BEGIN');
     const result = await work(connection);
     await connection.query('COMMIT');
     return result;
@@ -77,6 +65,8 @@ export async function transact<Result>(
     // A rollback fails only on a dead connection, which the first error explains better.
     await connection.query('ROLLBACK').catch(() => {});
     throw error;
+  } finally {
+    connection.release();
   }
 }
 

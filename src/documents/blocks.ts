@@ -1,3 +1,4 @@
+import {FINANCE_AUTHORITY} from '@al-corriente/contract/vehicleTax';
 import {amountInWords} from '../lib/amountInWords';
 import {BARCODE_MODULES, barcodePath} from '../lib/barcode';
 import {formatDay, formatTime} from '../lib/dates';
@@ -86,7 +87,7 @@ export function totalHeightMm(blocks: Block[]): number {
 
 export function letterhead(centreName: string, title: string): Block {
   return together(
-    centred('SECRETARÍA DE FINANZAS', 'strong'),
+    centred(FINANCE_AUTHORITY.toUpperCase(), 'strong'),
     centred(centreName),
     rule,
     centred(title, 'title'),

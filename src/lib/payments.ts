@@ -1,9 +1,9 @@
 import type {CardBrand, Payment, VehicleDebt} from '@al-corriente/contract';
+import {VEHICLE_TAX_CONCEPT} from '@al-corriente/contract/vehicleTax';
 import type {ApprovedPayment, Charge, PayableDebt} from '../types/payments';
 import {formatTotal} from './money';
 import {wrapText} from './wrapText';
 
-export const VEHICLE_TAX_CONCEPT = 'Tenencia y refrendo';
 const NAME_MAX_LENGTH = 40;
 
 export const cardBrandNames: Record<CardBrand, string> = {

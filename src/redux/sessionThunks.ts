@@ -29,7 +29,7 @@ export function signOut(ending: SessionEnding): Thunk {
   };
 }
 
-export function signOutIfIdle(): Thunk {
+function signOutIfIdle(): Thunk {
   return async (dispatch, getState) => {
     if (Date.now() >= selectIdleAt(getState())) {
       await dispatch(signOut('idle'));

@@ -1,4 +1,8 @@
 import type {FeeReference} from '@al-corriente/contract';
+import {
+  FINANCE_AUTHORITY,
+  VEHICLE_TAX_CONCEPT,
+} from '@al-corriente/contract/vehicleTax';
 import {onlyRow, prepared, type Queryable, type Transaction} from '../database';
 
 export interface StoredReference extends Omit<FeeReference, 'status'> {
@@ -88,13 +92,15 @@ export async function insertVehicleReference(
   await tx.query(
     prepared(
       `INSERT INTO payment_references (reference, vehicle_id, years, amount_cents, expires_on, concept, agency)
-     VALUES ($1, $2, $3, $4, $5, 'Tenencia y refrendo', 'Secretaría de Finanzas')`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
       [
         quote.reference,
         quote.vehicleId,
         quote.years,
         quote.amountCents,
         quote.expiresAt,
+        VEHICLE_TAX_CONCEPT,
+        FINANCE_AUTHORITY,
       ],
     ),
   );

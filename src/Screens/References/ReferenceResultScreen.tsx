@@ -1,4 +1,5 @@
 import type {ReferenceStatus} from '@al-corriente/contract';
+import {VEHICLE_TAX_CONCEPT} from '@al-corriente/contract/vehicleTax';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount} from '../../Components/Amount';
@@ -17,7 +18,6 @@ import {Screen} from '../../Components/Screen';
 import {useIsOnline} from '../../hooks/usePhoneState';
 import {useToday} from '../../hooks/useToday';
 import {formatDay} from '../../lib/dates';
-import {VEHICLE_TAX_CONCEPT} from '../../lib/payments';
 import {groupReference} from '../../lib/references';
 import type {CitizenScreenProps} from '../../types/routes';
 

@@ -1,3 +1,4 @@
+import {FINANCE_AUTHORITY} from '@al-corriente/contract/vehicleTax';
 import type {ReactNode, Ref} from 'react';
 import {PixelRatio, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G, Rect, Text} from 'react-native-svg';
@@ -85,7 +86,7 @@ export function SlipDrawing({ref, title, parts}: Props): ReactNode {
               {title}
             </Text>
             <Text x={60} y={45} fontSize={13} fill={lightColors.onBrandMuted}>
-              Secretaría de Finanzas
+              {FINANCE_AUTHORITY}
             </Text>
             {placed.map(({part, y}) => (
               <G key={y} transform={`translate(0 ${y})`}>

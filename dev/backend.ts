@@ -68,6 +68,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const url = await api.listen({host: '127.0.0.1', port: options.apiPort ?? 0});
 
   async function stop(): Promise<void> {
+    // Calls that are cut off here fail, and that is no news.
+    services.log.level = 'silent';
     await processor.stop();
     // A call that was made to hang would hold the server open.
     api.server.closeAllConnections();

@@ -30,7 +30,7 @@ const metrics = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 
-export function showApp({store, device}: TestPhone) {
+function showApp({store, device}: TestPhone) {
   render(
     <SafeAreaProvider initialMetrics={metrics}>
       <App store={store} device={device} />

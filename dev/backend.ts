@@ -53,11 +53,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ...devEnvironment(options.databaseUrl, processor),
     ...options.environment,
   });
-  const services = openServices(
-    settings,
-    options.log ?? pino({level: 'error'}),
-    options.now,
-  );
+  const errorLog = pino({level: 'error'});
+  const services = openServices(settings, options.log ?? errorLog, options.now);
 
   const api = await buildApi(services);
   const faults = new FaultSwitch<string>();
@@ -69,7 +66,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   async function stop(): Promise<void> {
     // Calls that are cut off here fail, and that is no news.
-    services.log.level = 'silent';
+    errorLog.level = 'silent';
     await processor.stop();
     // A call that was made to hang would hold the server open.
     api.server.closeAllConnections();

@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.small,
+    // Wide enough to cover the whole title under it.
+    minWidth: '76%',
     maxWidth: '92%',
     paddingVertical: space.gap,
     paddingHorizontal: space.margin,

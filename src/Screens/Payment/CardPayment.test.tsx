@@ -35,6 +35,17 @@ it('shows the receipt of an approved payment', async () => {
   ).toBeOnTheScreen();
 });
 
+it('closes the receipt to Home, never into the finished checkout', async () => {
+  await tap('Pay by card');
+  await payWithCard(backend);
+
+  await tap('Close');
+
+  expect(
+    await screen.findByText('What would you like to pay?'),
+  ).toBeOnTheScreen();
+});
+
 it('announces the result to a screen reader', async () => {
   await tap('Pay by card');
   await payWithCard(backend, testCards.expired);

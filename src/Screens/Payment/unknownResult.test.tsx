@@ -38,6 +38,14 @@ describe('while the result is unknown', () => {
     expect(await screen.findByText('Payment approved')).toBeOnTheScreen();
   });
 
+  it('can be cancelled while no capture has begun', async () => {
+    await tap('Try to cancel it');
+
+    expect(
+      await screen.findByText('Payment cancelled. Nothing was charged.'),
+    ).toBeOnTheScreen();
+  });
+
   it('offers no other way to pay on the debt', async () => {
     await tap('Back');
 

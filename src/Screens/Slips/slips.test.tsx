@@ -4,6 +4,7 @@ import {setPhoneClock} from '../../../dev/testing/app/phoneClock';
 import {
   lookUp,
   openApp,
+  readyButton,
   restartApp,
   tap,
 } from '../../../dev/testing/app/screens';
@@ -76,6 +77,19 @@ describe('a kept slip, offline', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Open Settings', ['opened Settings']],
+    ['Not now', []],
+  ])('offers %s without photo permission', async (choice, events) => {
+    phone.set({photoLibrary: 'denied'});
+    await tap('Save to photos');
+
+    await tap(choice);
+    await readyButton('Save to photos');
+
+    expect(phone.outputs.events).toEqual(events);
+  });
+
   it('can be shared', async () => {
     await tap('Share');
 
@@ -123,6 +137,28 @@ describe('a kept slip, offline', () => {
         'You paid this by card. Do not take it to a bank.',
       ),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a kept receipt', () => {
+  beforeEach(async () => {
+    phone.store.dispatch(slipKept(receiptOf(approvedPayment)));
+    await tap('My Slips');
+    await tap('ABC1234');
+  });
+
+  it('can be saved as an image', async () => {
+    await tap('Save image');
+
+    expect(phone.outputs.photos).toHaveLength(1);
+  });
+
+  it('can be shared', async () => {
+    await tap('Share');
+
+    expect(phone.outputs.shared).toMatchObject([
+      {name: 'comprobante-2027-0000412.png'},
+    ]);
   });
 });
 

@@ -57,6 +57,16 @@ describe('Staff Sign-in', () => {
     ).toBeOnTheScreen();
   });
 
+  it('hides the password again', async () => {
+    await tap('Show password');
+    await tap('Hide password');
+
+    expect(screen.getByLabelText('Password')).toHaveProp(
+      'secureTextEntry',
+      true,
+    );
+  });
+
   it('shows the password on request', async () => {
     await tap('Show password');
 
